@@ -1,0 +1,5 @@
+package seed
+
+import "hirfa/dev/apiclient"
+
+func (s *seeder) seedGiving(_ *apiclient.Client) {}

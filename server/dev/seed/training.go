@@ -1,0 +1,5 @@
+package seed
+
+import "hirfa/dev/apiclient"
+
+func (s *seeder) seedTraining(_ *apiclient.Client) {}

@@ -1,0 +1,17 @@
+package store
+
+import (
+	"hirfa/internal/domain"
+
+	"github.com/google/uuid"
+)
+
+// appendAuditEntry completes entry with an id, the actor and the time, and inserts it.
+func (tx *transaction) appendAuditEntry(entry domain.AuditEntry) error {
+	entry.ID = uuid.Must(uuid.NewV7())
+	entry.At = tx.now
+	if tx.actor.ID != uuid.Nil {
+		entry.ActorID = &tx.actor.ID
+	}
+	return tx.db.Create(&entry).Error
+}

@@ -1,0 +1,41 @@
+package store
+
+import (
+	"context"
+
+	"hirfa/internal/domain"
+)
+
+// SetReviewerRole grants or revokes the reviewer role of the one account with the verified email.
+func (s *Store) SetReviewerRole(ctx context.Context, email string, isGranted bool) error {
+	return s.runTransaction(ctx, sharedLock, func(tx *transaction) error {
+		var users []domain.User
+		err := tx.db.Clauses(forUpdate).
+			Find(&users, "lower(email) = lower(trim(?)) AND deleted_at IS NULL", email).
+			Error
+		if err != nil {
+			return err
+		}
+		if len(users) != 1 {
+			return domain.FieldErrorf(domain.ErrorCodeNotFound, "email",
+				"%q matches %d accounts, expected 1: an account exists after its first sign-in", email, len(users))
+		}
+		user := &users[0]
+		if user.HasRole(domain.RoleReviewer) == isGranted {
+			return nil
+		}
+
+		entry := domain.AuditEntry{OwnerID: &user.ID, Entity: "user", EntityID: user.ID}
+		if isGranted {
+			user.AddRole(domain.RoleReviewer)
+			entry.Action = "grantReviewer"
+		} else {
+			user.RemoveRole(domain.RoleReviewer)
+			entry.Action = "revokeReviewer"
+		}
+		if err := tx.db.Select("Roles").Updates(user).Error; err != nil {
+			return err
+		}
+		return tx.appendAuditEntry(entry)
+	})
+}

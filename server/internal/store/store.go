@@ -1,0 +1,71 @@
+// Package store keeps Hirfa's records in PostgreSQL: a file per entity, a transaction per op.
+package store
+
+import (
+	"context"
+	"database/sql"
+	"fmt"
+	"runtime"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/stdlib"
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	"gorm.io/gorm/logger"
+)
+
+const statementTimeout = "10s"
+
+// Store is the database. It is safe for concurrent use.
+type Store struct {
+	db   *gorm.DB
+	pool *sql.DB
+}
+
+// Open connects to a migrated database. getTime is the clock for every stored timestamp.
+func Open(databaseURL string, getTime func() time.Time) (*Store, error) {
+	connectionConfig, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	connectionConfig.RuntimeParams["statement_timeout"] = statementTimeout
+	connectionConfig.RuntimeParams["timezone"] = "UTC"
+
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimestampsAsUTC))
+	connectionCount := max(8, 2*runtime.GOMAXPROCS(0))
+	pool.SetMaxOpenConns(connectionCount)
+	pool.SetMaxIdleConns(connectionCount)
+
+	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+		// The default logger prints bound values, which are personal data.
+		Logger:                 logger.Discard,
+		SkipDefaultTransaction: true,
+		// PostgreSQL stores microseconds, so a returned record equals the stored one.
+		NowFunc: func() time.Time { return getTime().UTC().Truncate(time.Microsecond) },
+	})
+	if err != nil {
+		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
+	}
+	return &Store{db: db, pool: pool}, nil
+}
+
+func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "timestamptz",
+		OID:   pgtype.TimestamptzOID,
+		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	return nil
+}
+
+// Close closes every connection.
+func (s *Store) Close() error {
+	return s.pool.Close()
+}
+
+// Ping reports whether the database answers.
+func (s *Store) Ping(ctx context.Context) error {
+	return s.pool.PingContext(ctx)
+}
