@@ -37,7 +37,7 @@ linters:
   exclusions:
     presets: [std-error-handling]
 formatters:
-  enable: [gofumpt, goimports, golines]
+  enable: [goimports, golines]
   settings:
     goimports:
       local-prefixes: [hirfa]
