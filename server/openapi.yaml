@@ -459,15 +459,18 @@ components:
       schema: { $ref: '#/components/schemas/Queue' }
       description: Pending items, oldest first (the default), or decided items, latest first.
 
+    # Without `explode: false`, the Go binder reads a date as an object and ignores the value.
     FromDate:
       name: from
       in: query
+      explode: false
       schema: { type: string, format: date }
       description: First day of the period.
 
     ToDate:
       name: to
       in: query
+      explode: false
       schema: { type: string, format: date }
       description: Last day of the period.
 
@@ -1244,7 +1247,7 @@ components:
         allocation.return: { $ref: '#/components/schemas/RecordIDPayload' }
         contractor.register: { $ref: '#/components/schemas/ContractorRegisterPayload' }
         contractor.update: { $ref: '#/components/schemas/ContractorUpdatePayload' }
-        contractor.review: { $ref: '#/components/schemas/ReviewPayload' }
+        contractor.review: { $ref: '#/components/schemas/ContractorReviewPayload' }
         program.create: { $ref: '#/components/schemas/ProgramCreatePayload' }
         program.update: { $ref: '#/components/schemas/ProgramUpdatePayload' }
         program.publish: { $ref: '#/components/schemas/RecordIDPayload' }
@@ -1389,6 +1392,18 @@ components:
       properties:
         id: { type: string, format: uuid }
         <<: *contractorProperties
+
+    ContractorReviewPayload:
+      type: object
+      description: expectedStatus is the status that the reviewer saw. With it, a rejection cannot
+        overturn an approval that another reviewer has just made.
+      additionalProperties: false
+      required: [id, decision]
+      properties:
+        id: { type: string, format: uuid }
+        decision: { $ref: '#/components/schemas/Decision' }
+        reviewNote: { type: string, maxLength: 1000 }
+        expectedStatus: { $ref: '#/components/schemas/ContractorStatus' }
 
     MilestoneInput:
       type: object
@@ -1801,6 +1816,7 @@ components:
 
     Funnel:
       type: object
+      description: People who applied in the period, in any currency, by each stage that they reached.
       required: [applicantCount, eligibleCount, enrolledCount, graduateCount, independentCount]
       properties:
         applicantCount: { type: integer }
@@ -1811,6 +1827,7 @@ components:
 
     Overview:
       type: object
+      description: recorded sums every deposit that is not rejected, so it includes received.
       required:
         - currency
         - currencies
@@ -1830,11 +1847,17 @@ components:
           description: Every currency that has records.
         recorded: { $ref: '#/components/schemas/KindTotals' }
         received: { $ref: '#/components/schemas/KindTotals' }
-        unallocatedMinor: { type: integer, format: int64 }
+        unallocatedMinor:
+          type: integer
+          format: int64
+          description: Deposits less active allocations up to the last day, earlier periods included.
         allocatedMinor: { type: integer, format: int64 }
         disbursedMinor: { type: integer, format: int64 }
         donatedMinor: { type: integer, format: int64 }
-        months: { type: array, items: { $ref: '#/components/schemas/MonthTotals' } }
+        months:
+          type: array
+          items: { $ref: '#/components/schemas/MonthTotals' }
+          description: Every month from the period's first deposit to its last, in order.
         funnel: { $ref: '#/components/schemas/Funnel' }
 
     ExportDataset:

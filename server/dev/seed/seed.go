@@ -17,6 +17,9 @@ import (
 	"github.com/google/uuid"
 )
 
+// historyDayCount is the age of the oldest seed record.
+const historyDayCount = 240
+
 type seeder struct {
 	ctx      context.Context
 	server   *httptest.Server
@@ -30,6 +33,7 @@ func PopulateDatabase(ctx context.Context, router http.Handler, database *store.
 	defer s.server.Close()
 	defer s.setDaysAgo(0)
 
+	s.setDaysAgo(historyDayCount)
 	s.reviewer = s.createUser("reviewer", "Khadija Rahman", "GB", "USD", domain.RoleMember)
 	if err := database.SetReviewerRole(ctx, s.reviewer.User.Email, true); err != nil {
 		panic(err)

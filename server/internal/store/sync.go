@@ -93,7 +93,7 @@ func (s *Store) GetSyncPage(ctx context.Context, userID uuid.UUID, since string)
 	}
 	err = db.Transaction(func(db *gorm.DB) error {
 		return readSyncPage(db, userID, cursor, &page)
-	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
+	}, readOnlySnapshot)
 	return page, err
 }
 

@@ -16,11 +16,28 @@ BEGIN
 END $$;
 -- +goose StatementEnd
 
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
+-- Removes case, accents, Arabic diacritics, tatweel and direction marks. translate() then unifies
+-- the letters that have no decomposition: Turkish and Hausa ones, and Arabic and Urdu variants.
+CREATE FUNCTION normalize_search_text(source text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN translate(
+    lower(regexp_replace(normalize(source, NFKD),
+        '[\u0300-\u036f\u0610-\u061a\u061c\u0640\u064b-\u065f\u0670\u06d6-\u06ed\u200b-\u200f\u202a-\u202e\u2066-\u2069]',
+        '', 'g')),
+    U&'\0131\0253\0257\0199\01b4\2019\0671\0649\06cc\06a9\0629\06c1',
+    U&'ibdky''\0627\064a\064a\0643\0647\0647');
+
+-- A LIKE pattern for normalized text that contains word. Wildcards in word match themselves.
+CREATE FUNCTION build_search_pattern(word text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN '%' || regexp_replace(normalize_search_text(word), '[\\%_]', '\\\&', 'g') || '%';
+
 CREATE TABLE users (
     id           uuid PRIMARY KEY,
     google_sub   text NOT NULL,
     email        text NOT NULL,
     display_name text NOT NULL,
+    search_text  text NOT NULL GENERATED ALWAYS AS (normalize_search_text(display_name)) STORED,
     country      text NOT NULL DEFAULT '',
     currency     text NOT NULL DEFAULT '',
     roles        jsonb NOT NULL DEFAULT '[]',
@@ -36,6 +53,7 @@ CREATE TABLE users (
     change_xid   xid8 NOT NULL DEFAULT pg_current_xact_id()
 );
 CREATE UNIQUE INDEX users_google_sub ON users (google_sub) WHERE deleted_at IS NULL;
+CREATE INDEX users_search ON users USING gin (search_text gin_trgm_ops);
 CREATE TRIGGER set_change_xid BEFORE UPDATE ON users FOR EACH ROW EXECUTE FUNCTION set_change_xid();
 
 -- One row per committed op. It never holds the payload.
