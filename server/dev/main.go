@@ -13,12 +13,18 @@ import (
 
 	"hirfa/dev/clock"
 	"hirfa/dev/devdb"
+	"hirfa/dev/diskstore"
 	"hirfa/dev/fakegoogle"
+	"hirfa/dev/fakestripe"
+	"hirfa/dev/logmail"
+	"hirfa/dev/requestorigin"
 	"hirfa/dev/seed"
 	"hirfa/internal/api"
 	"hirfa/internal/auth"
+	"hirfa/internal/jobs"
 	"hirfa/internal/store"
 
+	"github.com/labstack/echo/v5"
 	"github.com/labstack/echo/v5/middleware"
 )
 
@@ -49,17 +55,25 @@ func runServer(ctx context.Context) error {
 	}
 	defer database.Close()
 
+	stripe := fakestripe.Start()
+	defer stripe.Close()
+	payments := stripe.NewClient()
+	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn}))
 	router, err := api.NewRouter(api.Dependencies{
-		Store:    database,
-		Sessions: auth.NewSessions("development-session-secret", time.Now),
-		Identity: fakegoogle.Verifier{},
-		Logger:   slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Store:        database,
+		Sessions:     auth.NewSessions("development-session-secret", time.Now),
+		Identity:     fakegoogle.Verifier{},
+		Payments:     payments,
+		Files:        diskstore.Store{Directory: ".uploads"},
+		Logger:       logger,
+		GetPublicURL: requestorigin.GetURL,
 	})
 	if err != nil {
 		return err
 	}
 	// The browser preview has another origin.
 	router.Pre(middleware.CORS("*"))
+	router.Use(allowFraming)
 
 	isEmpty, err := devdb.IsEmpty(ctx, databaseURL)
 	if err != nil {
@@ -68,6 +82,17 @@ func runServer(ctx context.Context) error {
 	if isEmpty {
 		seed.PopulateDatabase(ctx, router, database, &storeClock)
 	}
+	stopJobs := jobs.Runner{Store: database, Payments: payments, Mailer: logmail.Mailer{}, Logger: logger}.Start(ctx)
+	defer stopJobs()
+
 	fmt.Printf("Hirfa API (development) listens on %s\n", address)
-	return api.Serve(ctx, address, router)
+	return api.Serve(ctx, address, requestorigin.WrapHandler(stripe.WrapRouter(router)))
+}
+
+// allowFraming lets the browser preview show the checkout return pages in an iframe.
+func allowFraming(next echo.HandlerFunc) echo.HandlerFunc {
+	return func(c *echo.Context) error {
+		c.Response().Header().Del(echo.HeaderXFrameOptions)
+		return next(c)
+	}
 }

@@ -10,6 +10,10 @@ import (
 	"hirfa/internal/api"
 	"hirfa/internal/auth"
 	"hirfa/internal/config"
+	"hirfa/internal/filestore"
+	"hirfa/internal/jobs"
+	"hirfa/internal/mail"
+	"hirfa/internal/payment"
 	"hirfa/internal/store"
 )
 
@@ -31,15 +35,27 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	mailer, err := mail.NewSMTP(settings.Mail)
+	if err != nil {
+		return err
+	}
+	payments := payment.NewStripe(settings.Stripe)
+	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
 	router, err := api.NewRouter(api.Dependencies{
 		Store:          database,
 		Sessions:       auth.NewSessions(settings.SessionSecret, time.Now),
 		Identity:       identity,
-		Logger:         slog.New(slog.NewJSONHandler(os.Stdout, nil)),
+		Payments:       payments,
+		Files:          filestore.NewS3(settings.Storage),
+		Logger:         logger,
+		GetPublicURL:   func(context.Context) string { return settings.PublicURL },
 		TrustedProxies: settings.TrustedProxies,
 	})
 	if err != nil {
 		return err
 	}
+
+	stopJobs := jobs.Runner{Store: database, Payments: payments, Mailer: mailer, Logger: logger}.Start(ctx)
+	defer stopJobs()
 	return api.Serve(ctx, settings.HTTPAddress, router)
 }

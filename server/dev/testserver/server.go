@@ -8,7 +8,10 @@ import (
 	"testing"
 
 	"hirfa/dev/clock"
+	"hirfa/dev/diskstore"
 	"hirfa/dev/fakegoogle"
+	"hirfa/dev/fakestripe"
+	"hirfa/dev/requestorigin"
 	"hirfa/internal/api"
 	"hirfa/internal/auth"
 	"hirfa/internal/store"
@@ -21,9 +24,11 @@ const SessionSecret = "test-session-secret"
 
 // Server is one test's server.
 type Server struct {
-	HTTP  *httptest.Server
-	Store *store.Store
-	Clock clock.Clock
+	HTTP        *httptest.Server
+	Store       *store.Store
+	Clock       clock.Clock
+	Stripe      *fakestripe.Server
+	DatabaseURL string
 	// DB is a separate connection pool, for assertions on what is stored.
 	DB *sql.DB
 	t  testing.TB
@@ -35,7 +40,8 @@ func Start(t testing.TB, overrides ...func(*api.Dependencies)) *Server {
 	databaseURL := CreateDatabase(t)
 	require.NoError(t, store.Migrate(t.Context(), databaseURL))
 
-	server := &Server{t: t}
+	server := &Server{t: t, DatabaseURL: databaseURL, Stripe: fakestripe.Start()}
+	t.Cleanup(server.Stripe.Close)
 	var err error
 	server.Store, err = store.Open(databaseURL, server.Clock.Now)
 	require.NoError(t, err)
@@ -45,17 +51,20 @@ func Start(t testing.TB, overrides ...func(*api.Dependencies)) *Server {
 	t.Cleanup(func() { require.NoError(t, server.DB.Close()) })
 
 	dependencies := api.Dependencies{
-		Store:    server.Store,
-		Sessions: auth.NewSessions(SessionSecret, server.Clock.Now),
-		Identity: fakegoogle.Verifier{},
-		Logger:   slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
+		Store:        server.Store,
+		Sessions:     auth.NewSessions(SessionSecret, server.Clock.Now),
+		Identity:     fakegoogle.Verifier{},
+		Payments:     server.Stripe.NewClient(),
+		Files:        diskstore.Store{Directory: t.TempDir()},
+		GetPublicURL: requestorigin.GetURL,
+		Logger:       slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
 	}
 	for _, override := range overrides {
 		override(&dependencies)
 	}
 	router, err := api.NewRouter(dependencies)
 	require.NoError(t, err)
-	server.HTTP = httptest.NewServer(router)
+	server.HTTP = httptest.NewServer(requestorigin.WrapHandler(server.Stripe.WrapRouter(router)))
 	t.Cleanup(server.HTTP.Close)
 	return server
 }

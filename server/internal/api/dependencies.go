@@ -7,6 +7,7 @@ import (
 
 	"hirfa/internal/auth"
 	"hirfa/internal/domain"
+	"hirfa/internal/payment"
 	"hirfa/internal/store"
 )
 
@@ -15,12 +16,22 @@ type IdentityVerifier interface {
 	VerifyIDToken(ctx context.Context, idToken string) (domain.Identity, error)
 }
 
+// FileStore keeps uploaded files. ReadFile returns fs.ErrNotExist for an unknown name.
+type FileStore interface {
+	WriteFile(ctx context.Context, name string, content []byte) error
+	ReadFile(ctx context.Context, name string) ([]byte, error)
+}
+
 // Dependencies is what an entry point hands to the router.
 type Dependencies struct {
 	Store    *store.Store
 	Sessions *auth.Sessions
 	Identity IdentityVerifier
+	Payments *payment.Stripe
+	Files    FileStore
 	Logger   *slog.Logger
+	// GetPublicURL returns the server's URL, with no trailing slash, for links in a request's response.
+	GetPublicURL func(ctx context.Context) string
 	// TrustedProxies are the networks whose X-Forwarded-For header is believed.
 	TrustedProxies []netip.Prefix
 }

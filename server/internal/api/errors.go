@@ -41,10 +41,17 @@ func handleError(c *echo.Context, err error) {
 		// Drop the connection, so that the client cannot take a truncated body for a whole one.
 		panic(http.ErrAbortHandler)
 	}
-	status, body := describeError(err)
-	if writeError := c.JSON(status, body); writeError != nil {
+	if writeError := writeErrorResponse(c, err); writeError != nil {
 		c.Logger().Warn("write error response", "error", writeError)
 	}
+}
+
+func writeErrorResponse(c *echo.Context, err error) error {
+	status, body := describeError(err)
+	if c.Path() == "/projects/:id" && status == http.StatusUnprocessableEntity {
+		return writeProjectNotFoundPage(c)
+	}
+	return c.JSON(status, body)
 }
 
 // describeError returns the response for err. An unexpected error reveals nothing.

@@ -29,7 +29,10 @@ func NewRouter(dependencies Dependencies) (*echo.Echo, error) {
 		newRequestLogger(dependencies.Logger),
 		middleware.Recover(),
 		middleware.Secure(),
-		middleware.GzipWithConfig(middleware.GzipConfig{MinLength: minGzipBytes}),
+		middleware.GzipWithConfig(middleware.GzipConfig{
+			MinLength: minGzipBytes,
+			Skipper:   func(c *echo.Context) bool { return c.Path() == "/images/:name" },
+		}),
 		newRequestTimeout(),
 		newAuthenticator(spec, dependencies.Sessions),
 		newRateLimiter(),

@@ -2,8 +2,13 @@
 package config
 
 import (
+	"errors"
 	"fmt"
+	"net/mail"
 	"net/netip"
+	"net/url"
+	"reflect"
+	"strings"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -15,21 +20,83 @@ type Database struct {
 	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
 }
 
+// Stripe is the charity's Stripe account.
+type Stripe struct {
+	APIURL        string `env:"STRIPE_API_URL"                 envDefault:"https://api.stripe.com"`
+	SecretKey     string `env:"STRIPE_SECRET_KEY,notEmpty"`
+	WebhookSecret string `env:"STRIPE_WEBHOOK_SECRET,notEmpty"`
+}
+
+// Mail is the SMTP account that sends support messages.
+type Mail struct {
+	Host           string `env:"SMTP_HOST,notEmpty"`
+	Port           int    `env:"SMTP_PORT"              envDefault:"587"`
+	Username       string `env:"SMTP_USERNAME,notEmpty"`
+	Password       string `env:"SMTP_PASSWORD,notEmpty"`
+	FromAddress    string `env:"MAIL_FROM,notEmpty"`
+	SupportAddress string `env:"SUPPORT_EMAIL,notEmpty"`
+}
+
+// Storage is the S3-compatible bucket for project images.
+type Storage struct {
+	Endpoint        string `env:"S3_ENDPOINT,notEmpty"`
+	Region          string `env:"S3_REGION,notEmpty"`
+	Bucket          string `env:"S3_BUCKET,notEmpty"`
+	AccessKeyID     string `env:"S3_ACCESS_KEY_ID,notEmpty"`
+	SecretAccessKey string `env:"S3_SECRET_ACCESS_KEY,notEmpty"`
+}
+
 // Server is what `hirfa serve` needs.
 type Server struct {
 	Database
 	HTTPAddress     string         `env:"HTTP_ADDRESS"               envDefault:":8080"`
+	PublicURL       string         `env:"PUBLIC_URL,notEmpty"`
 	TrustedProxies  []netip.Prefix `env:"TRUSTED_PROXIES"`
 	SessionSecret   string         `env:"SESSION_SECRET,notEmpty"`
 	GoogleClientIDs []string       `env:"GOOGLE_CLIENT_IDS,notEmpty"`
+	Stripe          Stripe
+	Mail            Mail
+	Storage         Storage
 }
 
-// LoadServer reads Server. Its error names every missing variable.
+// LoadServer reads Server. Its error names every missing variable, or else every invalid one.
 func LoadServer() (Server, error) {
-	settings, err := env.ParseAs[Server]()
-	if err == nil && len(settings.SessionSecret) < minSessionSecretLength {
-		return settings, fmt.Errorf("SESSION_SECRET has %d bytes, expected at least %d",
-			len(settings.SessionSecret), minSessionSecretLength)
+	// A pasted secret often ends in a newline, and a typed list has spaces after its commas.
+	trimText := func(text string) (any, error) { return strings.TrimSpace(text), nil }
+	settings, err := env.ParseAsWithOptions[Server](env.Options{
+		FuncMap: map[reflect.Type]env.ParserFunc{reflect.TypeFor[string](): trimText},
+	})
+	if err != nil {
+		return settings, err
 	}
-	return settings, err
+	settings.PublicURL = strings.TrimRight(settings.PublicURL, "/")
+	return settings, errors.Join(
+		checkSessionSecret(settings.SessionSecret),
+		checkURL("PUBLIC_URL", settings.PublicURL),
+		checkURL("S3_ENDPOINT", settings.Storage.Endpoint),
+		checkMailAddress("MAIL_FROM", settings.Mail.FromAddress),
+		checkMailAddress("SUPPORT_EMAIL", settings.Mail.SupportAddress),
+	)
+}
+
+func checkSessionSecret(secret string) error {
+	if len(secret) < minSessionSecretLength {
+		return fmt.Errorf("SESSION_SECRET has %d bytes, expected at least %d", len(secret), minSessionSecretLength)
+	}
+	return nil
+}
+
+func checkURL(name, value string) error {
+	parsedURL, err := url.Parse(value)
+	if err != nil || parsedURL.Host == "" || (parsedURL.Scheme != "https" && parsedURL.Scheme != "http") {
+		return fmt.Errorf("%s is %q, expected an absolute http or https URL", name, value)
+	}
+	return nil
+}
+
+func checkMailAddress(name, value string) error {
+	if _, err := mail.ParseAddress(value); err != nil {
+		return fmt.Errorf("%s is %q, expected an email address", name, value)
+	}
+	return nil
 }

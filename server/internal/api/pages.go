@@ -1,0 +1,44 @@
+package api
+
+import (
+	"context"
+	"net/http"
+
+	"hirfa/internal/web"
+
+	"github.com/labstack/echo/v5"
+)
+
+func (h *handlers) GetCheckoutSuccessPage(
+	context.Context, GetCheckoutSuccessPageRequestObject,
+) (GetCheckoutSuccessPageResponseObject, error) {
+	html, err := web.CheckoutSuccessPage.Render(web.English, nil)
+	return GetCheckoutSuccessPage200TextHTMLResponse{Body: html}, err
+}
+
+func (h *handlers) GetCheckoutCancelPage(
+	context.Context, GetCheckoutCancelPageRequestObject,
+) (GetCheckoutCancelPageResponseObject, error) {
+	html, err := web.CheckoutCancelPage.Render(web.English, nil)
+	return GetCheckoutCancelPage200TextHTMLResponse{Body: html}, err
+}
+
+func (h *handlers) GetProjectPage(
+	ctx context.Context, request GetProjectPageRequestObject,
+) (GetProjectPageResponseObject, error) {
+	project, err := h.Store.FindVerifiedProject(ctx, request.ID)
+	if err != nil {
+		return nil, err
+	}
+	html, err := web.RenderProjectPage(project, h.GetPublicURL(ctx))
+	return GetProjectPage200TextHTMLResponse{Body: html}, err
+}
+
+// writeProjectNotFoundPage answers a shared link whose id is unknown or truncated.
+func writeProjectNotFoundPage(c *echo.Context) error {
+	html, err := web.ProjectNotFoundPage.Render(web.English, nil)
+	if err != nil {
+		return err
+	}
+	return c.HTMLBlob(http.StatusNotFound, html.Bytes())
+}
