@@ -60,13 +60,14 @@ func runServer(ctx context.Context) error {
 	payments := stripe.NewClient()
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn}))
 	router, err := api.NewRouter(api.Dependencies{
-		Store:        database,
-		Sessions:     auth.NewSessions("development-session-secret", time.Now),
-		Identity:     fakegoogle.Verifier{},
-		Payments:     payments,
-		Files:        diskstore.Store{Directory: ".uploads"},
-		Logger:       logger,
-		GetPublicURL: requestorigin.GetURL,
+		Store:          database,
+		Sessions:       auth.NewSessions("development-session-secret", time.Now),
+		Identity:       fakegoogle.Verifier{},
+		Payments:       payments,
+		Files:          diskstore.Store{Directory: ".uploads"},
+		Logger:         logger,
+		GetPublicURL:   requestorigin.GetURL,
+		SupportAddress: "support@example.org",
 	})
 	if err != nil {
 		return err

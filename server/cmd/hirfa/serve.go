@@ -49,6 +49,7 @@ func runServer(ctx context.Context) error {
 		Files:          filestore.NewS3(settings.Storage),
 		Logger:         logger,
 		GetPublicURL:   func(context.Context) string { return settings.PublicURL },
+		SupportAddress: settings.Mail.SupportAddress,
 		TrustedProxies: settings.TrustedProxies,
 	})
 	if err != nil {

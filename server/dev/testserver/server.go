@@ -51,13 +51,14 @@ func Start(t testing.TB, overrides ...func(*api.Dependencies)) *Server {
 	t.Cleanup(func() { require.NoError(t, server.DB.Close()) })
 
 	dependencies := api.Dependencies{
-		Store:        server.Store,
-		Sessions:     auth.NewSessions(SessionSecret, server.Clock.Now),
-		Identity:     fakegoogle.Verifier{},
-		Payments:     server.Stripe.NewClient(),
-		Files:        diskstore.Store{Directory: t.TempDir()},
-		GetPublicURL: requestorigin.GetURL,
-		Logger:       slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
+		Store:          server.Store,
+		Sessions:       auth.NewSessions(SessionSecret, server.Clock.Now),
+		Identity:       fakegoogle.Verifier{},
+		Payments:       server.Stripe.NewClient(),
+		Files:          diskstore.Store{Directory: t.TempDir()},
+		GetPublicURL:   requestorigin.GetURL,
+		SupportAddress: "support@example.org",
+		Logger:         slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
 	}
 	for _, override := range overrides {
 		override(&dependencies)

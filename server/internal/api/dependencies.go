@@ -32,6 +32,8 @@ type Dependencies struct {
 	Logger   *slog.Logger
 	// GetPublicURL returns the server's URL, with no trailing slash, for links in a request's response.
 	GetPublicURL func(ctx context.Context) string
+	// SupportAddress is the email address that the privacy and account deletion pages show.
+	SupportAddress string
 	// TrustedProxies are the networks whose X-Forwarded-For header is believed.
 	TrustedProxies []netip.Prefix
 }

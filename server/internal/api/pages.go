@@ -34,6 +34,20 @@ func (h *handlers) GetProjectPage(
 	return GetProjectPage200TextHTMLResponse{Body: html}, err
 }
 
+func (h *handlers) GetPrivacyPage(
+	_ context.Context, request GetPrivacyPageRequestObject,
+) (GetPrivacyPageResponseObject, error) {
+	html, err := web.RenderPrivacyPage(request.Params.Language, h.SupportAddress)
+	return GetPrivacyPage200TextHTMLResponse{Body: html}, err
+}
+
+func (h *handlers) GetAccountDeletionPage(
+	_ context.Context, request GetAccountDeletionPageRequestObject,
+) (GetAccountDeletionPageResponseObject, error) {
+	html, err := web.RenderAccountDeletionPage(request.Params.Language, h.SupportAddress)
+	return GetAccountDeletionPage200TextHTMLResponse{Body: html}, err
+}
+
 // writeProjectNotFoundPage answers a shared link whose id is unknown or truncated.
 func writeProjectNotFoundPage(c *echo.Context) error {
 	html, err := web.ProjectNotFoundPage.Render(web.English, nil)

@@ -95,8 +95,8 @@ func checkURL(name, value string) error {
 }
 
 func checkMailAddress(name, value string) error {
-	if _, err := mail.ParseAddress(value); err != nil {
-		return fmt.Errorf("%s is %q, expected an email address", name, value)
+	if address, err := mail.ParseAddress(value); err != nil || address.Address != value {
+		return fmt.Errorf("%s is %q, expected an email address with no display name", name, value)
 	}
 	return nil
 }

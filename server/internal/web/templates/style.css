@@ -105,6 +105,16 @@ h1 {
   line-height: 1.25;
 }
 
+section {
+  padding-top: 16px;
+  border-top: 1px solid var(--border);
+}
+
+h2 {
+  margin-bottom: 4px;
+  font-size: 1.125rem;
+}
+
 a {
   color: var(--primary);
 }
