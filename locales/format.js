@@ -1,0 +1,93 @@
+import { TRADE_ICONS } from '../constants/trades';
+import { getTodayString, toDateString, toHijriDate } from '../utils/dates';
+import { formatDecimal } from '../utils/decimal';
+import { getDateTimeFormat, getNumberFormat } from '../utils/intlFormats';
+import { formatCurrency, getExponent } from '../utils/money';
+import { deviceLocale, i18n, isolateText } from './i18n';
+
+const DATE_STRING_LENGTH = 'YYYY-MM-DD'.length;
+
+/** @param {'' | '+' | '−'} [sign] */
+export function formatMoney(amountMinor, currency, sign = '') {
+  return isolateText(sign + formatCurrency(amountMinor, currency, deviceLocale));
+}
+
+/** Formats an amount as the text of an amount field. */
+export function formatAmountInput(amountMinor, currency) {
+  return formatDecimal(amountMinor, getExponent(currency), deviceLocale, { useGrouping: false });
+}
+
+export function formatNumber(value) {
+  return getNumberFormat(deviceLocale).format(value);
+}
+
+export function formatYear(year) {
+  return getNumberFormat(deviceLocale, { useGrouping: false }).format(year);
+}
+
+export function formatPercent(percent) {
+  return isolateText(getNumberFormat(deviceLocale, { style: 'percent' }).format(percent / 100));
+}
+
+/** Accepts a YYYY-MM-DD date or an RFC 3339 timestamp, and returns the local calendar date. */
+function toLocalDateString(dateOrTimestamp) {
+  return dateOrTimestamp.length === DATE_STRING_LENGTH
+    ? dateOrTimestamp
+    : toDateString(new Date(dateOrTimestamp));
+}
+
+/** Both the Date and the formatter use UTC, so no time zone shifts the calendar date. */
+function formatDateFields(dateOrTimestamp, fields) {
+  const format = getDateTimeFormat(deviceLocale, {
+    ...fields,
+    calendar: 'gregory',
+    timeZone: 'UTC',
+  });
+  return isolateText(format.format(new Date(`${toLocalDateString(dateOrTimestamp)}T12:00:00Z`)));
+}
+
+export function formatDate(dateOrTimestamp) {
+  return formatDateFields(dateOrTimestamp, { year: 'numeric', month: 'short', day: 'numeric' });
+}
+
+export function formatMonth(dateOrTimestamp) {
+  return formatDateFields(dateOrTimestamp, { year: 'numeric', month: 'long' });
+}
+
+/** Returns "Today", the day and month within this year, or else the full date. */
+export function formatShortDate(dateOrTimestamp) {
+  const date = toLocalDateString(dateOrTimestamp);
+  const today = getTodayString();
+  if (date === today) {
+    return i18n.t('common.today');
+  }
+  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  return isThisYear ? formatDateFields(date, { month: 'short', day: 'numeric' }) : formatDate(date);
+}
+
+export function formatHijriDate(dateString) {
+  const { year, month, day } = toHijriDate(dateString);
+  return i18n.t('common.hijriDate', {
+    day,
+    month: i18n.t(`common.hijriMonths.${month}`),
+    year: formatYear(year),
+  });
+}
+
+export function formatMaskedAccount(last4) {
+  return isolateText(`••••\u00a0${last4}`);
+}
+
+export function formatTrade(trade) {
+  return TRADE_ICONS.has(trade) ? i18n.t(`common.trades.${trade}`) : trade;
+}
+
+/** Joins the non-empty parts of a caption. */
+export function joinCaption(...parts) {
+  return parts.filter(Boolean).map(isolateText).join(' · ');
+}
+
+/** Translates an error code. A code from a newer server gets the general message. */
+export function formatErrorCode(code) {
+  return i18n.t([`errors.${code}`, 'errors.unknown']);
+}

@@ -1,0 +1,2 @@
+/** @type {Record<string, import('./applyOps').OptimisticResult>} */
+export const givingResults = {};

@@ -1,0 +1,85 @@
+import { randomUUID } from 'expo-crypto';
+
+import { isExhausted, selectHasExhaustedItem } from './outboxSlice';
+import { pullChanges } from './sync/pullChanges';
+import { connectivityChanged, selectIsOnline, syncFinished } from './syncSlice';
+
+/**
+ * Stores ops in the outbox, all or none, and resolves once they are on disk. An op whose clientId
+ * is already queued is ignored.
+ *
+ * @param {{op: string, payload: object, clientId?: string}[]} requests
+ * @param {string} [draftClientId] The rejected item that these ops replace.
+ */
+export const enqueueOps =
+  (requests, draftClientId) =>
+  async (dispatch, getState, { createScope, syncLoop }) => {
+    const newItems = requests.map(({ op, payload, clientId = randomUUID() }) => ({
+      clientId,
+      op,
+      payload,
+      createdAt: new Date().toISOString(),
+      status: 'pending',
+      attempts: 0,
+      lastError: null,
+    }));
+    await createScope().updateOutbox((items) => {
+      const queuedIds = new Set(items.map((item) => item.clientId));
+      return [
+        ...items.filter((item) => item.clientId !== draftClientId),
+        ...newItems.filter((item) => !queuedIds.has(item.clientId)),
+      ];
+    });
+    syncLoop.requestCycle();
+  };
+
+export const enqueueOp = (op, payload) => enqueueOps([{ op, payload }]);
+
+/** Gives an exhausted item new attempts and syncs at once. A failure is stored, not thrown. */
+export const syncNow =
+  () =>
+  async (dispatch, getState, { createScope, syncLoop }) => {
+    if (selectHasExhaustedItem(getState())) {
+      try {
+        await createScope().updateOutbox((items) =>
+          items.map((item) => (isExhausted(item) ? { ...item, attempts: 0 } : item)),
+        );
+      } catch (error) {
+        dispatch(syncFinished(error.code ?? null));
+        return;
+      }
+    }
+    await syncLoop.requestImmediateCycle();
+  };
+
+export const updateConnectivity = (isOnline) => async (dispatch, getState) => {
+  if (isOnline !== selectIsOnline(getState())) {
+    dispatch(connectivityChanged(isOnline));
+    if (isOnline) {
+      await dispatch(syncNow());
+    }
+  }
+};
+
+export const discardRejectedItem =
+  (clientId) =>
+  (dispatch, getState, { createScope }) =>
+    createScope().updateOutbox((items) => items.filter((item) => item.clientId !== clientId));
+
+/**
+ * Removes an exhausted item, but only after a sync: the server may have committed it and lost the
+ * response. Resolves to whether the sync delivered a record that the item created.
+ */
+export const discardExhaustedItem =
+  (clientId) =>
+  (dispatch, getState, { createScope, syncLoop }) => {
+    const scope = createScope();
+    return syncLoop.runBetweenCycles(async () => {
+      await pullChanges(scope);
+      await scope.updateOutbox((items) => items.filter((item) => item.clientId !== clientId));
+      syncLoop.requestCycle();
+      return Object.values(scope.getState().cache.records).some(
+        (recordsById) => clientId in recordsById,
+      );
+    });
+  };

@@ -1,0 +1,70 @@
+import { createAsyncThunk } from '@reduxjs/toolkit';
+
+import { createSession, deleteCurrentUser } from '../api/authApi';
+import { readAccountSettings } from './accountSettingsSlice';
+import { EMPTY_CACHE } from './cacheSlice';
+import { clearCache, readCache } from './persistence/cacheStorage';
+import { readOutbox } from './persistence/outboxStorage';
+import { getAccountKey, removeKeys } from './persistence/storage';
+import { selectUserId, sessionEnded, sessionStarted } from './sessionSlice';
+
+/** Loads an account's stored data. An unreadable cache is downloaded again; an unreadable outbox rejects. */
+export const openSession = createAsyncThunk(
+  'session/open',
+  async ({ userId, token }, { dispatch }) => {
+    const [outbox, accountSettings, cache] = await Promise.all([
+      readOutbox(userId),
+      readAccountSettings(userId),
+      readCache(userId).catch(() => null),
+    ]);
+    dispatch(
+      sessionStarted({
+        userId,
+        token,
+        outbox,
+        accountSettings,
+        cache: cache ?? EMPTY_CACHE,
+        wasCacheCorrupt: !cache,
+      }),
+    );
+  },
+);
+
+export const signIn =
+  () =>
+  async (dispatch, getState, { apiClient, services, storageMutex }) => {
+    const idToken = await services.requestIdToken();
+    if (idToken === null) {
+      return;
+    }
+    const { token, user } = await createSession(apiClient, idToken);
+    const session = { userId: user.id, token };
+    await storageMutex.runExclusive(() => services.sessionStorage.write(session));
+    await dispatch(openSession(session));
+  };
+
+/** Drops the requests in flight and clears the cache. The outbox stays for the next sign-in. */
+export const signOut =
+  ({ isExpired = false } = {}) =>
+  (dispatch, getState, { apiClient, services, storageMutex, syncLoop }) =>
+    storageMutex.runExclusive(async () => {
+      const userId = selectUserId(getState());
+      if (!userId) {
+        return;
+      }
+      await services.sessionStorage.clear();
+      apiClient.cancelRequests();
+      syncLoop.cancelBackoff();
+      dispatch(sessionEnded({ isExpired }));
+      await clearCache(userId);
+    });
+
+/** Deletes the account on the server, then everything of it on the phone. */
+export const deleteAccount =
+  () =>
+  async (dispatch, getState, { apiClient }) => {
+    const userId = selectUserId(getState());
+    await deleteCurrentUser(apiClient);
+    await dispatch(signOut());
+    await removeKeys(getAccountKey(userId));
+  };
