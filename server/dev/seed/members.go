@@ -59,7 +59,7 @@ func (s *seeder) seedMembers(amina *apiclient.Client) map[string]*apiclient.Clie
 
 	for _, deposit := range depositSeeds {
 		s.setDaysAgo(deposit.daysAgo)
-		s.sendOp(members[deposit.member], "deposit.create", domain.DepositCreatePayload{
+		id := s.sendOp(members[deposit.member], "deposit.create", domain.DepositCreatePayload{
 			Kind:          deposit.kind,
 			AmountMinor:   domain.ConvertToMinor(deposit.amount, deposit.currency),
 			Currency:      deposit.currency,
@@ -67,6 +67,10 @@ func (s *seeder) seedMembers(amina *apiclient.Client) map[string]*apiclient.Clie
 			Note:          deposit.note,
 			BankAccountID: bankAccountIDs[deposit.member],
 		})
+		if deposit.decision != "" {
+			s.setDaysAgo(deposit.daysAgo - 3)
+			s.reviewDeposit(id, deposit.decision)
+		}
 	}
 	return members
 }

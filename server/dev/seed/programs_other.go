@@ -11,6 +11,10 @@ var otherPrograms = []programSeed{
 		seats:       4, currency: "USD", goal: 1500,
 		publishedDaysAgo: 210, startedDaysAgo: 180, closedDaysAgo: 90,
 		allocations: []allocationSeed{{"omar", 1200, 204}, {"amina", 300, 200}},
+		disbursements: []disbursementSeed{
+			{amount: 900, daysAgo: 178, note: "Machines and cloth"},
+			{amount: 600, daysAgo: 95, note: "Final instalment"},
+		},
 		trainees: []traineeSeed{
 			{"Shazia Kausar", independent, 2}, {"Nadia Iqbal", independent, 2}, {"Farzana Bibi", graduated, 2},
 		},
@@ -24,6 +28,11 @@ var otherPrograms = []programSeed{
 		seats:       10, currency: "USD", goal: 4500,
 		publishedDaysAgo: 110, startedDaysAgo: 80,
 		allocations: []allocationSeed{{"omar", 2550, 105}, {"leyla", 1500, 100}, {"amina", 450, 92}},
+		disbursements: []disbursementSeed{
+			{amount: 1800, daysAgo: 78, note: "Toolkits and first month"},
+			{amount: 2100, daysAgo: 42, note: "Second instalment", reversalNote: "Mistyped: the transfer was 1,200."},
+			{amount: 1200, daysAgo: 41, note: "Second instalment"},
+		},
 		trainees: []traineeSeed{
 			{"Aminu Shehu", independent, 3}, {"Rabi Usman", graduated, 3}, {"Bashir Tanko", graduated, 3},
 			{"Ladi Haruna", inTraining, 2}, {"Murtala Isa", withdrawn, 1}, {"Habiba Nuhu", accepted, 0},
@@ -38,7 +47,8 @@ var otherPrograms = []programSeed{
 		milestones:  []string{"Measure and cut", "Fit and finish", "Five customers"},
 		seats:       6, currency: "USD", goal: 3000,
 		publishedDaysAgo: 95, startedDaysAgo: 65,
-		allocations: []allocationSeed{{"leyla", 1750, 85}, {"omar", 1000, 78}, {"amina", 250, 67}},
+		allocations:   []allocationSeed{{"leyla", 1750, 85}, {"omar", 1000, 78}, {"amina", 250, 67}},
+		disbursements: []disbursementSeed{{amount: 1500, daysAgo: 62, note: "First instalment"}},
 		trainees: []traineeSeed{
 			{"Bushra Anwar", independent, 3}, {"Rabia Aslam", graduated, 3}, {"Samina Yousaf", inTraining, 2},
 		},

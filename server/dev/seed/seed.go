@@ -40,6 +40,7 @@ func PopulateDatabase(ctx context.Context, router http.Handler, database *store.
 	}
 	member := s.createUser("amina", "Amina Siddiqui", "US", "USD", domain.RoleMember, domain.RoleDonor)
 
+	s.seedPaymentInstructions()
 	s.seedTraining(member)
 	s.seedGiving(member)
 }

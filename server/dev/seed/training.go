@@ -24,8 +24,9 @@ type programSeed struct {
 
 	publishedDaysAgo, startedDaysAgo, closedDaysAgo, cancelledDaysAgo int
 
-	allocations []allocationSeed
-	trainees    []traineeSeed
+	allocations   []allocationSeed
+	disbursements []disbursementSeed
+	trainees      []traineeSeed
 }
 
 type allocationSeed struct {
@@ -68,6 +69,7 @@ func (s *seeder) seedProgram(program programSeed, owner provider, members map[st
 		s.advanceEnrollment(program, owner, buildEnrollmentOps(trainee, enrollmentID, payload.Milestones))
 	}
 	sendLifecycleOp("program.start", program.startedDaysAgo)
+	s.seedDisbursements(program, programID)
 	sendLifecycleOp("program.close", program.closedDaysAgo)
 	sendLifecycleOp("program.cancel", program.cancelledDaysAgo)
 }

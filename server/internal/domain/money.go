@@ -1,6 +1,8 @@
 package domain
 
 import (
+	"fmt"
+	"strconv"
 	"time"
 
 	"cloud.google.com/go/civil"
@@ -18,6 +20,16 @@ func ConvertToMinor(amountMajor int64, currency string) int64 {
 		amountMinor *= 10
 	}
 	return amountMinor
+}
+
+// FormatDecimalAmount writes a non-negative amountMinor in major units, with no grouping: 1250.75.
+func FormatDecimalAmount(amountMinor int64, currency string) string {
+	exponent := GetExponent(currency)
+	if exponent == 0 {
+		return strconv.FormatInt(amountMinor, 10)
+	}
+	minorPerMajor := ConvertToMinor(1, currency)
+	return fmt.Sprintf("%d.%0*d", amountMinor/minorPerMajor, exponent, amountMinor%minorPerMajor)
 }
 
 // CheckMinimumAmount rejects an amount below minimumMinor.

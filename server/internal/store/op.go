@@ -41,7 +41,7 @@ func defineOp[Payload, Record any](
 }
 
 func findOpDefinition(op string) (opDefinition, error) {
-	for _, definitions := range []map[string]opDefinition{userOps, walletOps, trainingOps, givingOps} {
+	for _, definitions := range []map[string]opDefinition{userOps, walletOps, trainingOps, givingOps, accountingOps} {
 		if definition, ok := definitions[op]; ok {
 			return definition, nil
 		}

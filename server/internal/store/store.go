@@ -22,6 +22,8 @@ const statementTimeout = "10s"
 type Store struct {
 	db   *gorm.DB
 	pool *sql.DB
+	// exportSemaphore holds one element per running export.
+	exportSemaphore chan struct{}
 }
 
 // Open connects to a migrated database. getTime is the clock for every stored timestamp.
@@ -48,7 +50,7 @@ func Open(databaseURL string, getTime func() time.Time) (*Store, error) {
 	if err != nil {
 		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
 	}
-	return &Store{db: db, pool: pool}, nil
+	return &Store{db: db, pool: pool, exportSemaphore: make(chan struct{}, maxConcurrentExports)}, nil
 }
 
 func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {
