@@ -30,9 +30,7 @@ func (s *Server) CreateUser(roles ...domain.Role) *Caller {
 	s.t.Helper()
 	caller := s.NewAnonymousCaller()
 	require.NoError(s.t, caller.SignIn(s.t.Context(), uuid.NewString()))
-	_, err := s.DB.ExecContext(s.t.Context(), "UPDATE users SET roles = $1 WHERE id = $2",
-		append([]domain.Role{}, roles...), caller.User.ID)
-	require.NoError(s.t, err)
+	s.ExecuteSQL("UPDATE users SET roles = $1 WHERE id = $2", append([]domain.Role{}, roles...), caller.User.ID)
 	caller.User = ExecuteOp[domain.User](caller, "user.update",
 		domain.UserUpdatePayload{DisplayName: "Test User", Country: "PK", Currency: "USD"})
 	return caller
@@ -52,10 +50,15 @@ const Accepted domain.ErrorCode = ""
 // TryOp sends an op and returns its error code, or Accepted. It is safe for concurrent use.
 func (c *Caller) TryOp(op string, payload any) domain.ErrorCode {
 	c.t.Helper()
-	err := c.SendOp(c.t.Context(), uuid.New(), op, payload, nil)
+	return c.getOutcome(c.SendOp(c.t.Context(), uuid.New(), op, payload, nil))
+}
+
+// getOutcome returns the code of err. An error without a code fails the test.
+func (c *Caller) getOutcome(err error) domain.ErrorCode {
+	c.t.Helper()
 	code := domain.GetErrorCode(err)
 	if err != nil && code == Accepted {
-		c.t.Errorf("send op %s: %v", op, err)
+		c.t.Errorf("send request: %v", err)
 	}
 	return code
 }

@@ -77,3 +77,10 @@ func (s *Server) QueryInt(query string, args ...any) int {
 	require.NoError(s.t, s.DB.QueryRowContext(s.t.Context(), query, args...).Scan(&value))
 	return value
 }
+
+// ExecuteSQL runs a statement that must succeed.
+func (s *Server) ExecuteSQL(statement string, args ...any) {
+	s.t.Helper()
+	_, err := s.DB.ExecContext(s.t.Context(), statement, args...)
+	require.NoError(s.t, err)
+}
