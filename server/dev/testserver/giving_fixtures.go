@@ -86,7 +86,11 @@ func (f GivingFixture) CreateCheckoutSession(amountMinor int64) fakestripe.Sessi
 func (f GivingFixture) GetDonationStatus(session fakestripe.Session) domain.DonationStatus {
 	f.t.Helper()
 	var status domain.DonationStatus
-	row := f.DB.QueryRowContext(f.t.Context(), "SELECT status FROM donations WHERE checkout_session_id = $1", session.ID)
+	row := f.DB.QueryRowContext(
+		f.t.Context(),
+		"SELECT status FROM donations WHERE checkout_session_id = $1",
+		session.ID,
+	)
 	require.NoError(f.t, row.Scan(&status))
 	return status
 }

@@ -114,7 +114,10 @@ func TestAdminDonationListPagesRecordedDonationsNewestFirst(t *testing.T) {
 	}
 
 	firstPage := testserver.Get[domain.AdminDonationPage](giving.Reviewer, "/admin/donations")
-	lastPage := testserver.Get[domain.AdminDonationPage](giving.Reviewer, "/admin/donations?cursor="+firstPage.NextCursor)
+	lastPage := testserver.Get[domain.AdminDonationPage](
+		giving.Reviewer,
+		"/admin/donations?cursor="+firstPage.NextCursor,
+	)
 
 	require.Len(t, lastPage.Items, 1)
 	assert.Equal(t, oldest, lastPage.Items[0].Donation)

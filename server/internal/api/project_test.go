@@ -94,7 +94,10 @@ func TestProjectLifecycleIsAudited(t *testing.T) {
 	giving.Reviewer.TryOp("project.close", domain.RecordIDPayload{ID: giving.Project.ID})
 
 	for _, action := range []string{"create", "approve", "close"} {
-		entryCount := giving.QueryInt("SELECT count(*) FROM audit_entries WHERE entity = 'project' AND action = $1", action)
+		entryCount := giving.QueryInt(
+			"SELECT count(*) FROM audit_entries WHERE entity = 'project' AND action = $1",
+			action,
+		)
 		assert.Equal(t, 1, entryCount, action)
 	}
 }

@@ -91,7 +91,11 @@ func TestPaymentCountsAfterProjectCloses(t *testing.T) {
 	t.Parallel()
 	giving := startGiving(t)
 	session := createPaidSession(giving)
-	testserver.ExecuteOp[domain.Project](giving.Reviewer, "project.close", domain.RecordIDPayload{ID: giving.Project.ID})
+	testserver.ExecuteOp[domain.Project](
+		giving.Reviewer,
+		"project.close",
+		domain.RecordIDPayload{ID: giving.Project.ID},
+	)
 
 	giving.Stripe.SendEvent(completedEvent, session)
 
