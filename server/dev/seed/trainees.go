@@ -55,8 +55,8 @@ func buildEnrollmentOps(trainee traineeSeed, id uuid.UUID, milestones []domain.M
 
 	ops := []enrollmentOp{{"enrollment.accept", target}}
 	for _, milestone := range milestones[:trainee.completedCount] {
-		tick := domain.EnrollmentMilestonePayload{ID: id, MilestoneID: milestone.ID, Completed: true}
-		ops = append(ops, enrollmentOp{"enrollment.setMilestone", tick})
+		completion := domain.EnrollmentMilestonePayload{ID: id, MilestoneID: milestone.ID, Completed: true}
+		ops = append(ops, enrollmentOp{"enrollment.setMilestone", completion})
 	}
 	finalOps := map[domain.EnrollmentStatus][]enrollmentOp{
 		withdrawn:   {{"enrollment.withdraw", target}},

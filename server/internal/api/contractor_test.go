@@ -106,3 +106,29 @@ func TestRejectedContractorCannotChangeEnrollment(t *testing.T) {
 
 	assert.Equal(t, domain.ErrorCodeContractorNotApproved, code)
 }
+
+func TestRegistrationNeedsE164NumberOfItsCountry(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+
+	for _, testCase := range []struct {
+		phoneE164, country string
+		expected           domain.ErrorCode
+	}{
+		{"+923012345678", "PK", testserver.Accepted},
+		{"+8801812345678", "BD", testserver.Accepted},
+		{"+447911123456", "GB", testserver.Accepted},
+		{"+923012345678", "NG", domain.ErrorCodeInvalidPhone},
+		{"+92301234", "PK", domain.ErrorCodeInvalidPhone},
+		{"+92 301 2345678", "PK", domain.ErrorCodeInvalidPhone},
+		{"0301 2345678", "PK", domain.ErrorCodeInvalidPhone},
+		{"+৮৮০১৮১২৩৪৫৬৭৮", "BD", domain.ErrorCodeInvalidPhone},
+	} {
+		payload := testserver.NewContractorPayload()
+		payload.PhoneE164, payload.Country = testCase.phoneE164, testCase.country
+
+		code := server.CreateUser(domain.RoleContractor).TryOp("contractor.register", payload)
+
+		assert.Equal(t, testCase.expected, code, "%s in %s", testCase.phoneE164, testCase.country)
+	}
+}

@@ -76,13 +76,11 @@ func TestSyncReportsDeletions(t *testing.T) {
 }
 
 // insertBankAccounts inserts accountCount rows in one transaction, so they share one change_xid.
-func insertBankAccounts(t *testing.T, server *testserver.Server, userID uuid.UUID, accountCount int) {
-	t.Helper()
-	_, err := server.DB.ExecContext(t.Context(), `
+func insertBankAccounts(server *testserver.Server, userID uuid.UUID, accountCount int) {
+	server.ExecuteSQL(`
 		INSERT INTO bank_accounts (id, user_id, holder_name, bank_name, country, last4, created_at)
 		SELECT gen_random_uuid(), $1, 'Holder', 'Bank', 'PK', '3000', now() FROM generate_series(1, $2)`,
 		userID, accountCount)
-	require.NoError(t, err)
 }
 
 func TestSyncPagesDeliverEachRecordOnce(t *testing.T) {
@@ -91,7 +89,7 @@ func TestSyncPagesDeliverEachRecordOnce(t *testing.T) {
 	member := server.CreateUser(domain.RoleMember)
 
 	for _, round := range []string{"first sync", "incremental sync"} {
-		insertBankAccounts(t, server, member.User.ID, 1200)
+		insertBankAccounts(server, member.User.ID, 1200)
 
 		isDelivered := map[uuid.UUID]bool{}
 		for hasMore := true; hasMore; {
@@ -112,7 +110,7 @@ func TestSyncDeliversChangeMadeBetweenPages(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	member := server.CreateUser(domain.RoleMember)
-	insertBankAccounts(t, server, member.User.ID, 600)
+	insertBankAccounts(server, member.User.ID, 600)
 	page := member.SyncNextPage()
 	deliveredID := page.Records.BankAccounts[0].ID
 

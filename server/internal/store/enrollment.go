@@ -84,7 +84,7 @@ func (tx *transaction) lockEnrollmentProgram(id uuid.UUID, actorColumn string) (
 }
 
 // changeEnrollment applies transition to an enrollment of the locked program, and audits it as
-// action. A transition that changes nothing, such as a tick from a second device, is not audited.
+// action. A transition that changes nothing, such as a repeated completion, is not audited.
 func (tx *transaction) changeEnrollment(
 	id uuid.UUID, program domain.Program, action string, transition enrollmentTransition,
 ) (*domain.Enrollment, error) {
