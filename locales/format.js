@@ -1,15 +1,17 @@
+import { deviceLocale, i18n, isolateText } from './i18n';
 import { TRADE_ICONS } from '../constants/trades';
 import { getTodayString, toDateString, toHijriDate } from '../utils/dates';
 import { formatDecimal } from '../utils/decimal';
 import { getDateTimeFormat, getNumberFormat } from '../utils/intlFormats';
 import { formatCurrency, getExponent } from '../utils/money';
-import { deviceLocale, i18n, isolateText } from './i18n';
 
 const DATE_STRING_LENGTH = 'YYYY-MM-DD'.length;
 
 /** @param {'' | '+' | '−'} [sign] */
 export function formatMoney(amountMinor, currency, sign = '') {
-  return isolateText(sign + formatCurrency(amountMinor, currency, deviceLocale));
+  const text = sign + formatCurrency(amountMinor, currency, deviceLocale);
+  // Without a left-to-right mark, a trailing "US$" is displayed as "$US" in Arabic.
+  return isolateText(text.replace(/[A-Z][$£¥]$/, '$&\u200e'));
 }
 
 /** Formats an amount as the text of an amount field. */
@@ -65,6 +67,14 @@ export function formatShortDate(dateOrTimestamp) {
   return isThisYear ? formatDateFields(date, { month: 'short', day: 'numeric' }) : formatDate(date);
 }
 
+export function formatTime(timestamp) {
+  return isolateText(
+    getDateTimeFormat(deviceLocale, { hour: 'numeric', minute: '2-digit' }).format(
+      new Date(timestamp),
+    ),
+  );
+}
+
 export function formatHijriDate(dateString) {
   const { year, month, day } = toHijriDate(dateString);
   return i18n.t('common.hijriDate', {
@@ -78,8 +88,17 @@ export function formatMaskedAccount(last4) {
   return isolateText(`••••\u00a0${last4}`);
 }
 
-export function formatTrade(trade) {
-  return TRADE_ICONS.has(trade) ? i18n.t(`common.trades.${trade}`) : trade;
+/** @param {import('../api/schema').components['schemas']['BankAccount']} account */
+export function formatBankAccount({ bankName, last4 }) {
+  return `${isolateText(bankName)} ${formatMaskedAccount(last4)}`;
+}
+
+export function formatCountry(country) {
+  return country && i18n.t(`countries.${country}`);
+}
+
+export function formatTrade(trade, t = i18n.t) {
+  return TRADE_ICONS.has(trade) ? t(`common.trades.${trade}`) : trade;
 }
 
 /** Joins the non-empty parts of a caption. */

@@ -5,9 +5,9 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { translationLoaders } from './translationLoaders';
 import languages from '../constants/languages.json';
 import { getNumberFormat } from '../utils/intlFormats';
-import { translationLoaders } from './translationLoaders';
 
 const RIGHT_TO_LEFT_LANGUAGES = ['ar', 'ur'];
 
@@ -16,7 +16,7 @@ export const deviceLocale = getLocales()[0].languageTag;
 
 export const i18n = createInstance();
 
-export function getDirection(language) {
+export function getDirection(language = i18n.language) {
   return RIGHT_TO_LEFT_LANGUAGES.includes(language) ? 'rtl' : 'ltr';
 }
 
@@ -26,7 +26,7 @@ export function getDeviceLanguage() {
 
 /** Keeps the groups of an amount, phone number or name in order inside right-to-left text. */
 export function isolateText(text) {
-  return getDirection(i18n.language) === 'rtl' ? `\u2068${text}\u2069` : text;
+  return getDirection() === 'rtl' ? `\u2068${text}\u2069` : text;
 }
 
 /** Loads one language and makes it current. */

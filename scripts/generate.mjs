@@ -1,5 +1,5 @@
 // Writes the app's generated files. Run it through `npm run generate`.
-import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { format, resolveConfig } from 'prettier';
@@ -58,3 +58,6 @@ await writeSource(
   readFileSync('server/internal/domain/country_currencies.json', 'utf8'),
 );
 await writeSource('locales/translationLoaders.js', buildTranslationLoaders());
+for (const language of Object.keys(readJson('constants/languages.json'))) {
+  copyFileSync(`locales/${language}/privacy.json`, `server/internal/web/privacy/${language}.json`);
+}

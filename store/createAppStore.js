@@ -1,7 +1,6 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 
-import { createApiClient } from '../api/client';
 import { accountSettingsSlice } from './accountSettingsSlice';
 import { cacheSlice } from './cacheSlice';
 import { outboxSlice } from './outboxSlice';
@@ -9,6 +8,7 @@ import { preferencesSlice } from './preferencesSlice';
 import { signOut } from './session';
 import { selectToken, sessionSlice } from './sessionSlice';
 import { startupSlice } from './startup';
+import { createApiClient } from '../api/client';
 import { createSessionScope } from './sync/sessionScope';
 import { createSyncLoop } from './sync/syncLoop';
 import { syncSlice } from './syncSlice';

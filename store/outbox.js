@@ -1,8 +1,14 @@
+import NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 
 import { isExhausted, selectHasExhaustedItem } from './outboxSlice';
 import { pullChanges } from './sync/pullChanges';
-import { connectivityChanged, selectIsOnline, syncFinished } from './syncSlice';
+import {
+  connectivityChanged,
+  selectIsOnline,
+  selectSyncErrorCode,
+  syncFinished,
+} from './syncSlice';
 
 /**
  * Stores ops in the outbox, all or none, and resolves once they are on disk. An op whose clientId
@@ -51,6 +57,19 @@ export const syncNow =
     }
     await syncLoop.requestImmediateCycle();
   };
+
+/** A sync that the user asked for. Unlike `syncNow`, it throws its failure. */
+export const retrySync = () => async (dispatch, getState) => {
+  if (!selectIsOnline(getState())) {
+    // NetInfo reports a restored connection only at its next probe.
+    await NetInfo.refresh();
+  }
+  await dispatch(syncNow());
+  const errorCode = selectSyncErrorCode(getState());
+  if (errorCode) {
+    throw Object.assign(new Error(`sync failed with code ${errorCode}`), { code: errorCode });
+  }
+};
 
 export const updateConnectivity = (isOnline) => async (dispatch, getState) => {
   if (isOnline !== selectIsOnline(getState())) {

@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { activateLanguage, getDeviceLanguage, getDirection } from '../locales/i18n';
+import { activateLanguage, getDeviceLanguage } from '../locales/i18n';
+import { themes } from '../theme/themes';
 import { readReplaceableValue, writeValue } from './persistence/storage';
 
 const STORAGE_KEY = 'preferences';
@@ -13,7 +14,8 @@ export const preferencesSlice = createSlice({
     theme: 'light',
     onboardingDone: false,
     // Stored, because a change of layout direction reloads the app.
-    onboardingStep: 'walkthrough',
+    walkthroughDone: false,
+    // Applies to the first account only. Signing out clears it.
     onboardingRole: null,
   }),
   reducers: {
@@ -24,6 +26,7 @@ export const preferencesSlice = createSlice({
 const { preferencesChanged } = preferencesSlice.actions;
 
 export const selectPreferences = (state) => state.preferences;
+export const selectTheme = (state) => themes[state.preferences.theme];
 
 export const loadPreferences = () => async (dispatch, getState) => {
   try {
@@ -38,11 +41,3 @@ export const savePreferences = (changes) => async (dispatch, getState) => {
   dispatch(preferencesChanged(changes));
   await writeValue(STORAGE_KEY, selectPreferences(getState()));
 };
-
-export const changeLanguage =
-  (language) =>
-  async (dispatch, getState, { services }) => {
-    await activateLanguage(language);
-    await dispatch(savePreferences({ language }));
-    await services.applyLayoutDirection(getDirection(language));
-  };

@@ -1,11 +1,12 @@
 import { createAsyncThunk } from '@reduxjs/toolkit';
 
-import { createSession, deleteCurrentUser } from '../api/authApi';
 import { readAccountSettings } from './accountSettingsSlice';
 import { EMPTY_CACHE } from './cacheSlice';
+import { createSession, deleteCurrentUser } from '../api/authApi';
 import { clearCache, readCache } from './persistence/cacheStorage';
 import { readOutbox } from './persistence/outboxStorage';
 import { getAccountKey, removeKeys } from './persistence/storage';
+import { savePreferences } from './preferencesSlice';
 import { selectUserId, sessionEnded, sessionStarted } from './sessionSlice';
 
 /** Loads an account's stored data. An unreadable cache is downloaded again; an unreadable outbox rejects. */
@@ -57,6 +58,7 @@ export const signOut =
       syncLoop.cancelBackoff();
       dispatch(sessionEnded({ isExpired }));
       await clearCache(userId);
+      await dispatch(savePreferences({ onboardingRole: null }));
     });
 
 /** Deletes the account on the server, then everything of it on the phone. */

@@ -2,9 +2,11 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import { sessionEnded } from './sessionSlice';
 
+const initialState = { isOnline: true, errorCode: null };
+
 export const syncSlice = createSlice({
   name: 'sync',
-  initialState: { isOnline: true, errorCode: null },
+  initialState,
   reducers: {
     connectivityChanged(state, { payload: isOnline }) {
       state.isOnline = isOnline;
@@ -14,13 +16,14 @@ export const syncSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(sessionEnded, (state) => {
-      state.errorCode = null;
-    });
+    builder.addCase(sessionEnded, () => initialState);
   },
 });
 
 export const { connectivityChanged, syncFinished } = syncSlice.actions;
 
 export const selectIsOnline = (state) => state.sync.isOnline;
-export const selectSyncErrorCode = (state) => state.sync.errorCode;
+
+/** Returns why the cache may be out of date, or null. */
+export const selectSyncErrorCode = (state) =>
+  state.sync.isOnline ? state.sync.errorCode : 'offline';

@@ -1,6 +1,6 @@
-import currencyExponents from '../constants/currencyExponents.json';
 import { formatDecimal, parseDecimal } from './decimal';
 import { normalizeDigits } from './digits';
+import currencyExponents from '../constants/currencyExponents.json';
 
 const MAX_AMOUNT_MAJOR = 10_000_000;
 

@@ -1,4 +1,8 @@
-import { getCountryCallingCode, parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import {
+  getCountryCallingCode,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js/max';
 
 import { normalizeDigits } from './digits';
 
@@ -14,7 +18,10 @@ export function parsePhoneNumber(text, country) {
   if (!phoneNumber?.isValid()) {
     return { error: 'invalid_phone' };
   }
-  if (phoneNumber.countryCallingCode !== getCountryCallingCode(country)) {
+  if (
+    !isSupportedCountry(country) ||
+    phoneNumber.countryCallingCode !== getCountryCallingCode(country)
+  ) {
     return { error: 'country_mismatch' };
   }
   return { phoneE164: phoneNumber.number };

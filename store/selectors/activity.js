@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { sortNewestFirst } from '../../utils/sort';
 import { createListSelector } from './records';
+import { sortNewestFirst } from '../../utils/sort';
 
 /** A donation has one row, which shows its current status, so that one gift never reads as two. */
 const isListed = (entry) => entry.entity !== 'donation' || entry.action === 'create';

@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { sortNewestFirst } from '../../utils/sort';
 import { selectRecords } from './records';
 import { selectActiveAllocations } from './wallet';
+import { sortNewestFirst } from '../../utils/sort';
 
 export const selectImpactAllocations = createSelector([selectActiveAllocations], (allocations) =>
   sortNewestFirst(allocations),

@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { sortNewestFirst } from '../../utils/sort';
 import { createListSelector } from './records';
 import { selectUser } from './user';
+import { sortNewestFirst } from '../../utils/sort';
 
 /**
  * @typedef {object} Wallet The totals of one currency. Currencies are never added together.

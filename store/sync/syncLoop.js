@@ -37,6 +37,7 @@ export function createSyncLoop(createScope) {
       const blockingItem = await pushOutbox(scope);
       if (blockingItem && !isExhausted(blockingItem)) {
         backoffTimer = setTimeout(requestImmediateCycle, calculateBackoffMs(blockingItem.attempts));
+        scope.dispatch(syncFinished(blockingItem.lastError));
         return;
       }
       if (await pullChanges(scope)) {

@@ -1,0 +1,3 @@
+export function BeneficiaryHome() {
+  return null;
+}

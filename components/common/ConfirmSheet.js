@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+import { Column } from './Layout';
+import { Notice } from './Notice';
+import { Text } from './Text';
+import { formatErrorCode } from '../../locales/format';
+
+/** Asks before an action. It closes once `onConfirm` resolves, and shows the error if that rejects. */
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  onConfirm,
+  onClose,
+  children,
+}) {
+  const { t } = useTranslation();
+  const [error, setError] = useState(null);
+
+  async function confirmAction() {
+    try {
+      await onConfirm();
+      onClose();
+    } catch (confirmError) {
+      // A toast would be hidden behind the modal.
+      setError(confirmError);
+    }
+  }
+
+  return (
+    <BottomSheet title={title} onClose={onClose}>
+      {message ? <Text color="textMuted">{message}</Text> : null}
+      {children}
+      {error && <Notice tone="danger" message={formatErrorCode(error.code)} />}
+      <Column gap="xs">
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          onPress={confirmAction}
+        />
+        <Button label={cancelLabel ?? t('common.cancel')} variant="text" onPress={onClose} />
+      </Column>
+    </BottomSheet>
+  );
+}
+
+/** A button that opens a ConfirmSheet. Props other than the button's go to the sheet. */
+export function ConfirmButton({
+  label,
+  icon,
+  variant = 'secondary',
+  disabledReason,
+  ...sheetProps
+}) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        label={label}
+        icon={icon}
+        variant={variant}
+        disabledReason={disabledReason}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ConfirmSheet
+          confirmLabel={label}
+          isDestructive={variant === 'danger'}
+          {...sheetProps}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

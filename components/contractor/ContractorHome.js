@@ -1,0 +1,3 @@
+export function ContractorHome() {
+  return null;
+}

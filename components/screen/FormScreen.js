@@ -1,0 +1,78 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { FormProvider, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from './Screen';
+import { Button } from '../common/Button';
+import { ConfirmSheet } from '../common/ConfirmSheet';
+import { Caption } from '../common/Text';
+
+/**
+ * A form with its submit button above the keyboard. Other props go to ScreenFrame.
+ *
+ * @param {object} props
+ * @param {ReturnType<import('../../hooks/useAppForm').useAppForm>} props.form
+ * @param {(values: object) => unknown} props.onSubmit Called once every field is valid.
+ */
+export function FormScreen({
+  form,
+  submitLabel,
+  submitVariant,
+  disabledReason,
+  onSubmit,
+  children,
+  ...frameProps
+}) {
+  const { t } = useTranslation();
+  const { errors } = useFormState({ control: form.control });
+  const footer = (
+    <>
+      {Object.keys(errors).length > 0 && (
+        <Caption color="danger" isCentered>
+          {t('form.checkFields')}
+        </Caption>
+      )}
+      <Button
+        label={submitLabel}
+        variant={submitVariant}
+        disabledReason={disabledReason}
+        onPress={form.handleSubmit(onSubmit)}
+      />
+    </>
+  );
+  return (
+    <FormProvider {...form}>
+      <Screen isRefreshable={false} footer={footer} {...frameProps}>
+        {children}
+      </Screen>
+      <DiscardGuard form={form} />
+    </FormProvider>
+  );
+}
+
+/** Asks before navigation removes a form that holds unsaved input. */
+function DiscardGuard({ form }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isDirty } = useFormState({ control: form.control });
+  const [blockedAction, setBlockedAction] = useState(null);
+
+  usePreventRemove(isDirty, ({ data: { action } }) =>
+    form.getIsSaved() ? navigation.dispatch(action) : setBlockedAction(action),
+  );
+
+  return (
+    blockedAction && (
+      <ConfirmSheet
+        isDestructive
+        title={t('form.discardTitle')}
+        message={t('form.discardMessage')}
+        confirmLabel={t('common.discard')}
+        cancelLabel={t('form.keepEditing')}
+        onConfirm={() => navigation.dispatch(blockedAction)}
+        onClose={() => setBlockedAction(null)}
+      />
+    )
+  );
+}

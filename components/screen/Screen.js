@@ -1,0 +1,28 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { PullToRefresh } from './PullToRefresh';
+import { CONTENT_STYLE, ScreenFrame } from './ScreenFrame';
+import { spacing } from '../../theme/tokens';
+
+/**
+ * A scrolling screen of a bounded number of sections.
+ *
+ * @param {import('./ScreenFrame').FrameProps & {isRefreshable?: boolean, onRefresh?: () => Promise}} props
+ */
+export function Screen({ isRefreshable = true, onRefresh, children, ...frameProps }) {
+  return (
+    <ScreenFrame {...frameProps}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={isRefreshable ? <PullToRefresh onRefresh={onRefresh} /> : undefined}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...CONTENT_STYLE, gap: spacing.md },
+});

@@ -1,0 +1,42 @@
+import NetInfo from '@react-native-community/netinfo';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { useServices } from './useServices';
+import { syncNow, updateConnectivity } from '../store/outbox';
+import { selectUserId } from '../store/sessionSlice';
+
+/** Syncs when a session starts, when the app comes to the foreground and when the phone reconnects. */
+export function useSyncTriggers() {
+  const dispatch = useDispatch();
+  const { apiUrl } = useServices();
+  const userId = useSelector(selectUserId);
+
+  useEffect(() => {
+    if (!userId) {
+      return undefined;
+    }
+    // Online means that our server answers. By default NetInfo probes a Google host.
+    NetInfo.configure({
+      reachabilityUrl: `${apiUrl}/health`,
+      reachabilityTest: async (response) => response.status === 204,
+      useNativeReachability: false,
+    });
+    const unsubscribeFromNetwork = NetInfo.addEventListener(
+      ({ isConnected, isInternetReachable }) =>
+        dispatch(updateConnectivity(isConnected !== false && isInternetReachable !== false)),
+    );
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') {
+        dispatch(syncNow());
+      }
+    });
+    dispatch(syncNow());
+
+    return () => {
+      unsubscribeFromNetwork();
+      appStateSubscription.remove();
+    };
+  }, [apiUrl, dispatch, userId]);
+}

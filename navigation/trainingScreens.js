@@ -1,0 +1,5 @@
+import { ProgramDetailScreen } from '../screens/programs/ProgramDetailScreen';
+
+export const trainingScreens = {
+  ProgramDetail: ProgramDetailScreen,
+};
