@@ -62,7 +62,7 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['theme/**'], rules: { 'no-restricted-syntax': 'off' } },
+  { files: ['theme/**', 'e2e/**'], rules: { 'no-restricted-syntax': 'off' } },
   {
     ignores: TEST_FILES,
     rules: {

@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 
 import { isExhausted, selectHasExhaustedItem } from './outboxSlice';
+import { checkOutboxSize } from './persistence/outboxStorage';
 import { pullChanges } from './sync/pullChanges';
 import {
   connectivityChanged,
@@ -31,10 +32,12 @@ export const enqueueOps =
     }));
     await createScope().updateOutbox((items) => {
       const queuedIds = new Set(items.map((item) => item.clientId));
-      return [
+      const nextItems = [
         ...items.filter((item) => item.clientId !== draftClientId),
         ...newItems.filter((item) => !queuedIds.has(item.clientId)),
       ];
+      checkOutboxSize(nextItems);
+      return nextItems;
     });
     syncLoop.requestCycle();
   };

@@ -15,12 +15,12 @@ function normalizeSeparators(text) {
     .replace(/．/g, '.');
 }
 
-function getLocaleDecimalSeparator(locale) {
-  return normalizeDigits(getNumberFormat(locale).format(1.5)).charAt(1);
+function getLocaleDecimalSeparator(locale, formatOptions) {
+  return normalizeDigits(formatDecimal(15, 1, locale, formatOptions)).match(/1(.)5/)[1];
 }
 
 /** Returns `{index}` of the decimal separator (-1 if there is none), or `{error}`. */
-function findDecimalSeparator(text, decimalCount, locale) {
+function findDecimalSeparator(text, decimalCount, localeSeparator) {
   if (text.includes(ARABIC_DECIMAL_SEPARATOR)) {
     return { index: text.indexOf(ARABIC_DECIMAL_SEPARATOR) };
   }
@@ -33,7 +33,7 @@ function findDecimalSeparator(text, decimalCount, locale) {
     return { index: -1 };
   }
   const couldSeparateGroups = /[1-9].*[.,]\d{3}$/.test(text);
-  if (!couldSeparateGroups || separator === getLocaleDecimalSeparator(locale)) {
+  if (!couldSeparateGroups || separator === localeSeparator) {
     return { index };
   }
   return decimalCount >= 3 ? { error: 'ambiguous_separator' } : { index: -1 };
@@ -42,11 +42,13 @@ function findDecimalSeparator(text, decimalCount, locale) {
 /**
  * Parses a typed, non-negative number into an integer scaled by 10^decimalCount. It never rounds.
  *
+ * @param {Intl.NumberFormatOptions} [formatOptions] The format that text is in.
  * @returns {{scaledValue: number} | {error: string}}
  */
-export function parseDecimal(text, decimalCount, locale) {
+export function parseDecimal(text, decimalCount, locale, formatOptions) {
+  const localeSeparator = getLocaleDecimalSeparator(locale, formatOptions);
   const normalizedText = normalizeSeparators(normalizeDigits(text));
-  const { index, error } = findDecimalSeparator(normalizedText, decimalCount, locale);
+  const { index, error } = findDecimalSeparator(normalizedText, decimalCount, localeSeparator);
   if (error) {
     return { error };
   }

@@ -35,17 +35,11 @@ function getCurrencySymbol(currency, locale) {
     .trim();
 }
 
-/** Removes the currency's own code or symbol, as in a pasted "$500" or "500 usd". */
-function removeCurrencyAffix(text, currency, locale) {
-  const upperCaseText = normalizeDigits(text).toUpperCase();
-  const affix = [
-    currency,
-    getCurrencySymbol(currency, locale),
-    getCurrencySymbol(currency, 'en-US'),
-  ]
-    .map((candidate) => candidate.toUpperCase())
-    .find((candidate) => upperCaseText.startsWith(candidate) || upperCaseText.endsWith(candidate));
-  return upperCaseText.replace(affix ?? '', '');
+/** Finds the currency's own code or symbol, as in a pasted "$500" or "500 USD". */
+function findCurrencyAffix(upperCaseText, currency, locale) {
+  return [currency, getCurrencySymbol(currency, locale), getCurrencySymbol(currency, 'en-US')]
+    .map((affix) => affix.toUpperCase())
+    .find((affix) => upperCaseText.startsWith(affix) || upperCaseText.endsWith(affix));
 }
 
 /**
@@ -54,7 +48,16 @@ function removeCurrencyAffix(text, currency, locale) {
  * @returns {{amountMinor: number} | {error: string}}
  */
 export function parseAmount(text, currency, locale) {
-  const numberText = removeCurrencyAffix(text, currency, locale);
-  const { scaledValue, error } = parseDecimal(numberText, getExponent(currency), locale);
+  const upperCaseText = normalizeDigits(text).toUpperCase();
+  const affix = findCurrencyAffix(upperCaseText, currency, locale);
+  // Some locales, such as fr-CH, use another decimal separator next to a currency.
+  const formatOptions = affix && { style: 'currency', currency };
+  const numberText = upperCaseText.replace(affix ?? '', '');
+  const { scaledValue, error } = parseDecimal(
+    numberText,
+    getExponent(currency),
+    locale,
+    formatOptions,
+  );
   return error ? { error } : { amountMinor: scaledValue };
 }

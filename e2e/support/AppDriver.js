@@ -109,12 +109,16 @@ export class AppDriver {
     return this.page.context().setOffline(isOffline);
   }
 
-  /** Waits until the outbox is empty, which means that every op is committed and synced. */
-  async waitUntilSynced() {
-    const readOutboxItems = () =>
+  readOutbox() {
+    return this.page.evaluate(() =>
       Object.entries(localStorage).flatMap(([key, text]) =>
         key.endsWith(':outbox') ? JSON.parse(text).data : [],
-      );
-    await expect.poll(() => this.page.evaluate(readOutboxItems)).toEqual([]);
+      ),
+    );
+  }
+
+  /** Waits until the outbox is empty, which means that every op is committed and synced. */
+  async waitUntilSynced() {
+    await expect.poll(() => this.readOutbox()).toEqual([]);
   }
 }
