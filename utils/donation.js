@@ -1,3 +1,5 @@
+import { CURRENCIES_BY_PRESET_MULTIPLIER, PRESET_AMOUNTS_MAJOR } from '../constants/giving';
+
 /** @typedef {import('../api/schema').components['schemas']['Donation']} Donation */
 
 /**
@@ -10,4 +12,21 @@ export function getDisplayStatus({ status, amountMinor, refundedMinor }) {
     return status;
   }
   return refundedMinor < amountMinor ? 'partlyRefunded' : 'refunded';
+}
+
+/**
+ * Returns the donation's share of its project's `raisedMinor`.
+ *
+ * @param {Donation} donation
+ */
+export function getRaisedMinor({ status, amountMinor, refundedMinor }) {
+  return status === 'paid' || status === 'recorded' ? amountMinor - refundedMinor : 0;
+}
+
+/** Returns the suggested amounts in whole major units of currency, in ascending order. */
+export function getPresetAmountsMajor(currency) {
+  const [multiplier] = Object.entries(CURRENCIES_BY_PRESET_MULTIPLIER).find(([, currencies]) =>
+    currencies.includes(currency),
+  ) ?? [1];
+  return PRESET_AMOUNTS_MAJOR.map((amountMajor) => amountMajor * Number(multiplier));
 }

@@ -2,18 +2,20 @@ import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
+import { spacing } from '../../theme/tokens';
 import { Hero } from '../common/Hero';
+import { Row } from '../common/Layout';
 import { StarEmblem } from '../common/StarEmblem';
 
 const BANNER_ICONS = ['heart', 'gift', 'people', 'leaf'];
 
 /**
  * The project's image over a generated banner, which shows while the image is absent, loading or
- * unreachable. `children` are drawn over both.
+ * unreachable. `badge` is shown in a corner.
  *
  * @param {{project: {id?: string, imageUrl: string}}} props An `imageUrl` may be a path on the API.
  */
-export function ProjectBanner({ project: { id = '0', imageUrl }, style, children }) {
+export function ProjectBanner({ project: { id = '0', imageUrl }, badge, style }) {
   const { apiUrl } = useServices();
   const getIcon = (offset) => BANNER_ICONS[(id.charCodeAt(0) + offset) % BANNER_ICONS.length];
   return (
@@ -28,7 +30,7 @@ export function ProjectBanner({ project: { id = '0', imageUrl }, style, children
           style={StyleSheet.absoluteFill}
         />
       ) : null}
-      {children}
+      {badge ? <Row style={styles.badge}>{badge}</Row> : null}
     </Hero>
   );
 }
@@ -41,4 +43,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: 0,
   },
+  badge: { position: 'absolute', top: spacing.md, start: spacing.md, end: spacing.md },
 });

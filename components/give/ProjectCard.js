@@ -5,7 +5,7 @@ import { isolateText } from '../../locales/i18n';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import { GoalProgress } from '../common/GoalProgress';
-import { Column, Row } from '../common/Layout';
+import { Column } from '../common/Layout';
 import { Caption, Text } from '../common/Text';
 
 /**
@@ -16,9 +16,7 @@ import { Caption, Text } from '../common/Text';
 export function ProjectCard({ project, badge, onPress }) {
   return (
     <Card onPress={onPress} style={styles.card}>
-      <ProjectBanner project={project} style={styles.banner}>
-        {badge ? <Row style={styles.badge}>{badge}</Row> : null}
-      </ProjectBanner>
+      <ProjectBanner project={project} badge={badge} style={styles.banner} />
       <Column gap="md" style={styles.content}>
         <Column>
           <Text variant="button">{isolateText(project.title)}</Text>
@@ -33,6 +31,5 @@ export function ProjectCard({ project, badge, onPress }) {
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   banner: { borderRadius: 0 },
-  badge: { position: 'absolute', top: spacing.md, start: spacing.md, end: spacing.md },
   content: { padding: spacing.lg, paddingTop: spacing.md },
 });
