@@ -2,6 +2,7 @@ package api
 
 import (
 	"cmp"
+	"encoding/json"
 	"errors"
 	"net/http"
 	"strings"
@@ -65,6 +66,10 @@ func describeError(err error) (int, *domain.Error) {
 	}
 
 	status := echo.StatusCode(err)
+	// A value such as 500.0 passes the schema and then fails to bind.
+	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok && status == http.StatusBadRequest {
+		return http.StatusUnprocessableEntity, newInvalidInputError(err, typeError.Field)
+	}
 	code, ok := codeByStatus[status]
 	if !ok {
 		return http.StatusInternalServerError, domain.Errorf(domain.ErrorCodeInternalError, "internal server error")

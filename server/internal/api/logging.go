@@ -1,12 +1,17 @@
 package api
 
 import (
+	"context"
+	"errors"
 	"log/slog"
 	"net/http"
 
 	"github.com/labstack/echo/v5"
 	"github.com/labstack/echo/v5/middleware"
 )
+
+// statusClientClosedRequest is logged, never sent. A phone that loses its connection is not a server error.
+const statusClientClosedRequest = 499
 
 // newRequestLogger logs one line per request. It logs the route pattern and the error code, never
 // a URL, header, body or 4xx message, since those can hold tokens and personal data.
@@ -29,6 +34,9 @@ func newRequestLogger(logger *slog.Logger) echo.MiddlewareFunc {
 				errorStatus, body := describeError(values.Error)
 				status = errorStatus
 				attributes = append(attributes, slog.String("code", string(body.Code)))
+			}
+			if errors.Is(values.Error, context.Canceled) {
+				status = statusClientClosedRequest
 			}
 			if status >= http.StatusInternalServerError {
 				level = slog.LevelError

@@ -7,7 +7,8 @@ import (
 	"net/mail"
 	"net/netip"
 	"net/url"
-	"reflect"
+	"os"
+	"slices"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -61,17 +62,22 @@ type Server struct {
 
 // LoadServer reads Server. Its error names every missing variable, or else every invalid one.
 func LoadServer() (Server, error) {
-	// A pasted secret often ends in a newline, and a typed list has spaces after its commas.
-	trimText := func(text string) (any, error) { return strings.TrimSpace(text), nil }
-	settings, err := env.ParseAsWithOptions[Server](env.Options{
-		FuncMap: map[reflect.Type]env.ParserFunc{reflect.TypeFor[string](): trimText},
-	})
+	// A pasted secret often ends in a newline. Trimming first makes a blank secret count as missing.
+	environment := env.ToMap(os.Environ())
+	for name, value := range environment {
+		environment[name] = strings.TrimSpace(value)
+	}
+	settings, err := env.ParseAsWithOptions[Server](env.Options{Environment: environment})
 	if err != nil {
 		return settings, err
 	}
 	settings.PublicURL = strings.TrimRight(settings.PublicURL, "/")
+	for index, clientID := range settings.GoogleClientIDs {
+		settings.GoogleClientIDs[index] = strings.TrimSpace(clientID)
+	}
 	return settings, errors.Join(
 		checkSessionSecret(settings.SessionSecret),
+		checkClientIDs(settings.GoogleClientIDs),
 		checkURL("PUBLIC_URL", settings.PublicURL),
 		checkURL("S3_ENDPOINT", settings.Storage.Endpoint),
 		checkMailAddress("MAIL_FROM", settings.Mail.FromAddress),
@@ -82,6 +88,14 @@ func LoadServer() (Server, error) {
 func checkSessionSecret(secret string) error {
 	if len(secret) < minSessionSecretLength {
 		return fmt.Errorf("SESSION_SECRET has %d bytes, expected at least %d", len(secret), minSessionSecretLength)
+	}
+	return nil
+}
+
+// checkClientIDs rejects an empty entry, which would admit an ID token that has no audience.
+func checkClientIDs(clientIDs []string) error {
+	if slices.Contains(clientIDs, "") {
+		return errors.New("GOOGLE_CLIENT_IDS has an empty entry")
 	}
 	return nil
 }
