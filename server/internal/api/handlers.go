@@ -11,7 +11,6 @@ import (
 
 // handlers implements StrictServerInterface.
 type handlers struct {
-	StrictServerInterface
 	Dependencies
 	payloadSchemas openapi3.Schemas
 }

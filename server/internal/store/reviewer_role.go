@@ -9,18 +9,10 @@ import (
 // SetReviewerRole grants or revokes the reviewer role of the one account with the verified email.
 func (s *Store) SetReviewerRole(ctx context.Context, email string, isGranted bool) error {
 	return s.runTransaction(ctx, sharedLock, func(tx *transaction) error {
-		var users []domain.User
-		err := tx.db.Clauses(forUpdate).
-			Find(&users, "lower(email) = lower(trim(?)) AND deleted_at IS NULL", email).
-			Error
+		user, err := findUserByEmail(tx.db.Clauses(forUpdate), email)
 		if err != nil {
 			return err
 		}
-		if len(users) != 1 {
-			return domain.FieldErrorf(domain.ErrorCodeNotFound, "email",
-				"%q matches %d accounts, expected 1: an account exists after its first sign-in", email, len(users))
-		}
-		user := &users[0]
 		if user.HasRole(domain.RoleReviewer) == isGranted {
 			return nil
 		}

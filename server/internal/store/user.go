@@ -49,6 +49,23 @@ func findActiveUser(db *gorm.DB, id uuid.UUID) (domain.User, error) {
 	return user, err
 }
 
+// FindUserByEmail returns the one active account with the verified email.
+func (s *Store) FindUserByEmail(ctx context.Context, email string) (*domain.User, error) {
+	return findUserByEmail(s.db.WithContext(ctx), email)
+}
+
+func findUserByEmail(db *gorm.DB, email string) (*domain.User, error) {
+	var users []domain.User
+	if err := db.Find(&users, "lower(email) = lower(trim(?)) AND deleted_at IS NULL", email).Error; err != nil {
+		return nil, err
+	}
+	if len(users) != 1 {
+		return nil, domain.FieldErrorf(domain.ErrorCodeNotFound, "email",
+			"%q matches %d accounts, expected 1: an account exists after its first sign-in", email, len(users))
+	}
+	return &users[0], nil
+}
+
 func newUnknownUserError(id uuid.UUID) error {
 	return domain.Errorf(domain.ErrorCodeUnauthorized, "user %s does not exist", id)
 }

@@ -1,7 +1,7 @@
 package web
 
 import (
-	"fmt"
+	"strings"
 
 	"hirfa/internal/domain"
 
@@ -11,10 +11,7 @@ import (
 
 // formatAmount returns an amount such as "USD 1,250.00", with a no-break space.
 func formatAmount(amountMinor int64, currency string) string {
-	minorPerMajor := domain.ConvertToMinor(1, currency)
-	text := message.NewPrinter(language.English).Sprintf("%s\u00a0%d", currency, amountMinor/minorPerMajor)
-	if exponent := domain.GetExponent(currency); exponent > 0 {
-		text += fmt.Sprintf(".%0*d", exponent, amountMinor%minorPerMajor)
-	}
-	return text
+	amountMajor := amountMinor / domain.ConvertToMinor(1, currency)
+	fraction := strings.TrimLeft(domain.FormatDecimalAmount(amountMinor, currency), "0123456789")
+	return message.NewPrinter(language.English).Sprintf("%s\u00a0%d%s", currency, amountMajor, fraction)
 }

@@ -46,3 +46,14 @@ func TestGrantReviewerRejectsUnknownEmail(t *testing.T) {
 	require.Error(t, err)
 	assert.Contains(t, output, `"nobody@example.org" matches 0 accounts`)
 }
+
+func TestDeleteAccountDeletesOnlyNamedAccount(t *testing.T) {
+	server := testserver.Start(t)
+	member, otherMember := server.CreateUser(domain.RoleMember), server.CreateUser(domain.RoleMember)
+
+	output, err := runOperatorCommand(t, server, "delete-account", member.User.Email)
+
+	require.NoError(t, err, output)
+	assert.Equal(t, http.StatusUnauthorized, member.Send(http.MethodGet, "/sync", "").Status)
+	assert.Equal(t, http.StatusOK, otherMember.Send(http.MethodGet, "/sync", "").Status)
+}
