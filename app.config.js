@@ -52,6 +52,7 @@ module.exports = {
     'expo-web-browser',
     '@react-native-community/datetimepicker',
     ['expo-image-picker', { cameraPermission: false, microphonePermission: false }],
+    ['expo-notifications', { icon: './assets/notificationIcon.png', color: brand.navy }],
     [
       'expo-splash-screen',
       { image: './assets/emblem.png', imageWidth: 220, backgroundColor: brand.navy },

@@ -6,6 +6,10 @@ import { BankAccountsScreen } from '../screens/member/BankAccountsScreen';
 import { DepositDetailScreen } from '../screens/member/DepositDetailScreen';
 import { ImpactScreen } from '../screens/member/ImpactScreen';
 import { RecordDepositScreen } from '../screens/member/RecordDepositScreen';
+import { StatementScreen } from '../screens/zakat/StatementScreen';
+import { ZakatCalculatorScreen } from '../screens/zakat/ZakatCalculatorScreen';
+import { ZakatResultScreen } from '../screens/zakat/ZakatResultScreen';
+import { ZakatYearScreen } from '../screens/zakat/ZakatYearScreen';
 
 export const memberScreens = {
   AddBankAccount: AddBankAccountScreen,
@@ -16,4 +20,8 @@ export const memberScreens = {
   DepositDetail: DepositDetailScreen,
   Impact: ImpactScreen,
   RecordDeposit: RecordDepositScreen,
+  Statement: StatementScreen,
+  ZakatCalculator: ZakatCalculatorScreen,
+  ZakatResult: ZakatResultScreen,
+  ZakatYear: ZakatYearScreen,
 };

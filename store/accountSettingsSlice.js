@@ -18,6 +18,15 @@ export const accountSettingsSlice = createSlice({
   },
 });
 
+/**
+ * @returns {{
+ *   homeRole?: string,
+ *   zakatForm?: {values: object, date: string},
+ *   zakatDue?: {amountMinor: number, currency: string, date: string},
+ *   zakatAnniversary?: import('../utils/zakatYear').Anniversary,
+ *   hasZakatReminder?: boolean,
+ * }}
+ */
 export const selectAccountSettings = (state) => state.accountSettings;
 
 export async function readAccountSettings(userId) {

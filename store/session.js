@@ -8,6 +8,7 @@ import { readOutbox } from './persistence/outboxStorage';
 import { getAccountKey, removeKeys } from './persistence/storage';
 import { savePreferences } from './preferencesSlice';
 import { selectUserId, sessionEnded, sessionStarted } from './sessionSlice';
+import { rescheduleZakatReminders } from './zakatReminders';
 
 /** Loads an account's stored data. An unreadable cache is downloaded again; an unreadable outbox rejects. */
 export const openSession = createAsyncThunk(
@@ -28,6 +29,7 @@ export const openSession = createAsyncThunk(
         wasCacheCorrupt: !cache,
       }),
     );
+    dispatch(rescheduleZakatReminders());
   },
 );
 
@@ -44,7 +46,7 @@ export const signIn =
     await dispatch(openSession(session));
   };
 
-/** Drops the requests in flight and clears the cache. The outbox stays for the next sign-in. */
+/** Drops the requests in flight, the reminders and the cache. The outbox stays for the next sign-in. */
 export const signOut =
   ({ isExpired = false } = {}) =>
   (dispatch, getState, { apiClient, services, storageMutex, syncLoop }) =>
@@ -57,6 +59,7 @@ export const signOut =
       apiClient.cancelRequests();
       syncLoop.cancelBackoff();
       dispatch(sessionEnded({ isExpired }));
+      dispatch(rescheduleZakatReminders());
       await clearCache(userId);
       await dispatch(savePreferences({ onboardingRole: null }));
     });

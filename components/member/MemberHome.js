@@ -12,6 +12,7 @@ import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeader } from '../common/SectionHeader';
+import { ZakatCard } from '../zakat/ZakatCard';
 
 export function MemberHome() {
   const { t } = useTranslation();
@@ -29,6 +30,18 @@ export function MemberHome() {
         <CurrencyCard key={wallet.currency} wallet={wallet} />
       ))}
 
+      {!hasDeposits && (
+        <Card>
+          <EmptyState
+            icon="wallet-outline"
+            title={t('wallet.noDepositsTitle')}
+            message={t('wallet.noDepositsMessage')}
+            actionLabel={t('wallet.recordFirstDeposit')}
+            onAction={() => navigation.navigate('RecordDeposit')}
+          />
+        </Card>
+      )}
+
       {impactSummary.programCount > 0 && (
         <>
           <SectionHeader
@@ -40,7 +53,10 @@ export function MemberHome() {
         </>
       )}
 
-      {hasDeposits ? (
+      <SectionHeader title={t('zakat.title')} />
+      <ZakatCard />
+
+      {hasDeposits && (
         <>
           <SectionHeader
             title={t('wallet.recent')}
@@ -53,16 +69,6 @@ export function MemberHome() {
             ))}
           </RowGroup>
         </>
-      ) : (
-        <Card>
-          <EmptyState
-            icon="wallet-outline"
-            title={t('wallet.noDepositsTitle')}
-            message={t('wallet.noDepositsMessage')}
-            actionLabel={t('wallet.recordFirstDeposit')}
-            onAction={() => navigation.navigate('RecordDeposit')}
-          />
-        </Card>
       )}
     </>
   );

@@ -12,12 +12,14 @@ export function createTestServices(overrides) {
     apiUrl: 'http://localhost',
     applyLayoutDirection: jest.fn(),
     linkPrefixes: [],
+    reminders: { requestPermission: jest.fn().mockResolvedValue(true), replaceSchedule: jest.fn() },
     requestIdToken: jest.fn().mockResolvedValue(DEFAULT_LOGIN),
     sessionStorage: {
       read: async () => storedSession,
       write: async (session) => (storedSession = session),
       clear: async () => (storedSession = null),
     },
+    sharePdf: jest.fn(),
     ...overrides,
   };
 }

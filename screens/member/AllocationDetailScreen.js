@@ -10,10 +10,11 @@ import { Row } from '../../components/common/Layout';
 import { Notice } from '../../components/common/Notice';
 import { showSuccessToast } from '../../components/common/Toast';
 import { CompletionRing, ProgramOutcomes } from '../../components/programs/ProgramOutcomes';
-import { ProgramFunding, ProgramSummary } from '../../components/programs/ProgramSummary';
+import { ProgramSummary } from '../../components/programs/ProgramSummary';
 import { MissingRecordScreen } from '../../components/screen/MissingRecordScreen';
 import { Screen } from '../../components/screen/Screen';
 import { SyncBadge } from '../../components/sync/SyncBadge';
+import { ProgramTimeline } from '../../components/zakat/ProgramTimeline';
 import { useRecord } from '../../hooks/useRecord';
 import { formatDate, formatMoney } from '../../locales/format';
 import { enqueueOp } from '../../store/outbox';
@@ -58,9 +59,9 @@ export function AllocationDetailScreen({ navigation, route }) {
       )}
       <Card onPress={() => navigation.navigate('ProgramDetail', { programId: program.id })}>
         <ProgramSummary program={program} trailing={<CompletionRing program={program} />} />
-        <ProgramFunding program={program} />
         <ProgramOutcomes program={program} />
       </Card>
+      {allocation.status === 'active' && <ProgramTimeline program={program} />}
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { showSuccessToast } from '../../components/common/Toast';
 import { MissingRecordScreen } from '../../components/screen/MissingRecordScreen';
 import { Screen } from '../../components/screen/Screen';
 import { SyncBadge } from '../../components/sync/SyncBadge';
+import { PaymentInstructions } from '../../components/zakat/PaymentInstructions';
 import { DEPOSIT_STATUS_BADGES } from '../../constants/deposits';
 import { useRecord } from '../../hooks/useRecord';
 import { formatBankAccount, formatDate, formatMoney } from '../../locales/format';
@@ -62,6 +63,7 @@ export function DepositDetailScreen({ navigation, route }) {
           <DetailRow label={t('wallet.deposit.reviewNote')} value={deposit.reviewNote} />
         ) : null}
       </RowGroup>
+      {deposit.status === 'recorded' && <PaymentInstructions currency={deposit.currency} />}
     </Screen>
   );
 }

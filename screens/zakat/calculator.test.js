@@ -1,0 +1,150 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildDeposit } from '../../dev/testing/records';
+import {
+  fillField,
+  pressButton,
+  pressText,
+  renderApp,
+  renderSignedInApp,
+  selectOption,
+} from '../../dev/testing/renderApp';
+
+async function openCalculator(options) {
+  const app = await renderSignedInApp(options);
+  await pressButton('Calculator');
+  return app;
+}
+
+async function calculateOnCash(cash) {
+  await fillField('Cash and savings', cash);
+  await fillField('Pure silver, per gram', '1');
+  await pressButton('Calculate Zakat');
+}
+
+async function addGold(weight, karat) {
+  await pressButton('Add gold');
+  await fillField('Weight in grams', weight);
+  await fillField('Karat', karat);
+}
+
+async function restartOnCalculator(services) {
+  screen.unmount();
+  await renderApp(services);
+  await pressButton('Calculator');
+}
+
+test('leads into a deposit of the amount due, and sends no input to the server', async () => {
+  const { committedOps } = await openCalculator();
+  await selectOption('Currency', 'EUR');
+
+  await calculateOnCash('20000');
+  await pressButton('Record deposit');
+  await pressButton('Record €500.00');
+
+  expect(committedOps).toMatchObject([
+    { op: 'deposit.create', payload: { kind: 'zakat', amountMinor: 500_00, currency: 'EUR' } },
+  ]);
+});
+
+test('shows the working for gold typed in Arabic, Bengali and Persian digits', async () => {
+  await openCalculator();
+  await addGold('١٧٠', '২১');
+  await pressText('Gold nisab');
+  await selectOption('Nisab weights (gold / silver)', 'dinar');
+  await fillField('Pure gold, per gram', '۴۰٫۴۸');
+
+  await pressButton('Calculate Zakat');
+
+  expect(screen.getByText('170 g × 21/24 148.75 g × USD 40.48')).toBeOnTheScreen();
+  expect(screen.getByText('85 g × USD 40.48')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Zakat due: $150.54')).toBeOnTheScreen();
+});
+
+test('asks for the gold price only while gold counts', async () => {
+  await openCalculator();
+  await addGold('10', '22');
+  expect(screen.getByLabelText('Pure gold, per gram')).toBeOnTheScreen();
+
+  await pressText('Worn as jewellery');
+  await pressText('Count worn jewellery');
+  expect(screen.queryByLabelText('Pure gold, per gram')).toBeNull();
+
+  await calculateOnCash('1000');
+  expect(screen.getByText('Not counted')).toBeOnTheScreen();
+});
+
+test('calculates after an invalid item is removed', async () => {
+  await openCalculator();
+  await addGold('10', '25');
+  await calculateOnCash('1000');
+  expect(screen.getByText('Enter at most 24.')).toBeOnTheScreen();
+
+  await pressButton('Remove this item');
+  await pressButton('Calculate Zakat');
+
+  expect(screen.getByLabelText('Zakat due: $25.00')).toBeOnTheScreen();
+});
+
+test('refuses a price of zero', async () => {
+  await openCalculator();
+  await fillField('Pure silver, per gram', '0');
+
+  await pressButton('Calculate Zakat');
+
+  expect(screen.getByText('Enter a number above zero.')).toBeOnTheScreen();
+});
+
+test('offers no deposit when debts take the wealth below the nisab', async () => {
+  await openCalculator();
+  await fillField('Debts you owe', '400');
+
+  await calculateOnCash('1000');
+
+  expect(screen.getByText('Your wealth is below the nisab')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Record deposit' })).toBeNull();
+});
+
+test("prefills only what is left after the Zakat year's deposits", async () => {
+  await renderSignedInApp({ records: { deposits: [buildDeposit({ amountMinor: 200_00 })] } });
+  await pressText('Set your Zakat date');
+  await pressButton('Save');
+  await pressButton('Calculator');
+
+  await calculateOnCash('20000');
+  await pressButton('Record deposit');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('300.00');
+});
+
+test('says so when the amount due exceeds one deposit', async () => {
+  await openCalculator();
+
+  await calculateOnCash('800000000');
+
+  expect(screen.getByText(/at most \$10,000,000\.00, so record this in parts/)).toBeOnTheScreen();
+});
+
+test('keeps the inputs across a restart, and they stay editable', async () => {
+  const { services } = await openCalculator();
+  await addGold('100', '24');
+  await pressText('Gold nisab');
+  await fillField('Pure gold, per gram', '30');
+
+  await restartOnCalculator(services);
+  await fillField('Weight in grams', '200');
+  await pressButton('Calculate Zakat');
+
+  expect(screen.getByLabelText('Zakat due: $150.00')).toBeOnTheScreen();
+});
+
+test("clears yesterday's price", async () => {
+  const { services } = await openCalculator();
+  await calculateOnCash('1000');
+  jest.setSystemTime(new Date(2027, 0, 9, 12));
+
+  await restartOnCalculator(services);
+
+  expect(screen.getByLabelText('Cash and savings')).toHaveDisplayValue('1000');
+  expect(screen.getByLabelText('Pure silver, per gram')).toHaveDisplayValue('');
+});
