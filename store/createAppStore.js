@@ -2,12 +2,14 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 
 import { accountSettingsSlice } from './accountSettingsSlice';
+import { createAdminListener } from './admin/adminListener';
 import { cacheSlice } from './cacheSlice';
 import { outboxSlice } from './outboxSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { signOut } from './session';
 import { selectToken, sessionSlice } from './sessionSlice';
 import { startupSlice } from './startup';
+import { adminApi } from '../api/adminApi';
 import { createApiClient } from '../api/client';
 import { createSessionScope } from './sync/sessionScope';
 import { createSyncLoop } from './sync/syncLoop';
@@ -15,6 +17,7 @@ import { syncSlice } from './syncSlice';
 
 const reducer = combineSlices(
   accountSettingsSlice,
+  adminApi,
   cacheSlice,
   outboxSlice,
   preferencesSlice,
@@ -43,7 +46,9 @@ export function createAppStore(services) {
         // These development checks traverse every cached record on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      })
+        .prepend(createAdminListener().middleware)
+        .concat(adminApi.middleware),
   });
   return store;
 }

@@ -1,0 +1,73 @@
+import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { useAppForm } from '../../hooks/useAppForm';
+import { formatErrorCode } from '../../locales/format';
+import { sendAdminOps } from '../../store/admin/adminOps';
+import { selectUserId } from '../../store/sessionSlice';
+import { selectIsOnline } from '../../store/syncSlice';
+
+/** Sends a reviewer's ops. An unchanged submission keeps its clientId, so a retry is one write. */
+export function useAdminOps() {
+  const dispatch = useDispatch();
+  const lastRequestsRef = useRef(new Map());
+
+  function buildRequest(op, payload) {
+    const lastRequests = lastRequestsRef.current;
+    const key = `${op}:${payload.id}`;
+    if (JSON.stringify(lastRequests.get(key)?.payload) !== JSON.stringify(payload)) {
+      lastRequests.set(key, { clientId: randomUUID(), op, payload });
+    }
+    return lastRequests.get(key);
+  }
+
+  /** Resolves to one `{record}` or `{error}` per payload. */
+  function sendOps(op, payloads) {
+    return dispatch(sendAdminOps(payloads.map((payload) => buildRequest(op, payload))));
+  }
+
+  /** Resolves to the op's record, and throws its rejection. */
+  async function sendOp(op, payload) {
+    const [{ record, error }] = await sendOps(op, [payload]);
+    if (error) {
+      throw error;
+    }
+    return record;
+  }
+
+  return { sendOp, sendOps };
+}
+
+/** `useAppForm` with `sendOp`, which also shows a rejection beside the field that caused it. */
+export function useAdminForm(defaultValues) {
+  const form = useAppForm(defaultValues);
+  const adminOps = useAdminOps();
+
+  async function sendOp(op, payload) {
+    try {
+      const record = await adminOps.sendOp(op, payload);
+      form.markSaved();
+      return record;
+    } catch (error) {
+      if (error.field in defaultValues) {
+        form.setError(error.field, { message: formatErrorCode(error.code) });
+      }
+      throw error;
+    }
+  }
+
+  return { ...form, sendOp };
+}
+
+/** Returns why the reviewer cannot act now on a record that belongs to ownerId, if they cannot. */
+export function useDisabledReason(ownerId) {
+  const { t } = useTranslation();
+  const isOnline = useSelector(selectIsOnline);
+  const userId = useSelector(selectUserId);
+  if (!isOnline) {
+    return t('errors.offline');
+  }
+  return ownerId === userId ? t('errors.conflict_of_interest') : undefined;
+}
