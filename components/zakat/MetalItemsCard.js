@@ -12,7 +12,7 @@ import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { Column, Row } from '../common/Layout';
 import { Summary } from '../common/ListRow';
-import { SwitchField } from '../form/SwitchField';
+import { CheckboxField } from '../form/CheckboxField';
 
 export function MetalItemsCard() {
   const { t } = useTranslation();
@@ -80,7 +80,7 @@ function MetalItemFields({ name, metal, onRemove }) {
           />
         </Column>
       </Row>
-      <SwitchField name={`${name}.isWorn`} label={t('zakat.calculator.isWorn')} />
+      <CheckboxField name={`${name}.isWorn`} label={t('zakat.calculator.isWorn')} />
     </Column>
   );
 }

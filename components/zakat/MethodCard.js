@@ -6,9 +6,9 @@ import { formatWeight } from './zakatFormat';
 import { METALS, NISAB_MILLIGRAMS } from '../../constants/zakat';
 import { Card } from '../common/Card';
 import { Caption } from '../common/Text';
+import { CheckboxField } from '../form/CheckboxField';
 import { OptionField } from '../form/OptionField';
 import { SelectField } from '../form/SelectField';
-import { SwitchField } from '../form/SwitchField';
 
 /** The points on which scholars differ. */
 export function MethodCard() {
@@ -36,8 +36,8 @@ export function MethodCard() {
         icon="scale-outline"
         options={standardOptions}
       />
-      <SwitchField name="countsWornJewellery" label={t('zakat.calculator.countsWornJewellery')} />
-      <SwitchField name="deductsDebts" label={t('zakat.calculator.deductsDebts')} />
+      <CheckboxField name="countsWornJewellery" label={t('zakat.calculator.countsWornJewellery')} />
+      <CheckboxField name="deductsDebts" label={t('zakat.calculator.deductsDebts')} />
       {deductsDebts && (
         <WealthField
           name="debts"

@@ -103,5 +103,5 @@ function YearProgress({ progress }) {
 
 const styles = StyleSheet.create({
   // ListRow has vertical padding of its own.
-  summary: { marginVertical: -spacing.md },
+  summary: { marginTop: -spacing.md, marginBottom: -spacing.sm },
 });

@@ -11,6 +11,7 @@ export function createTestServices(overrides) {
     PagerView,
     apiUrl: 'http://localhost',
     applyLayoutDirection: jest.fn(),
+    deleteDownloads: jest.fn(),
     linkPrefixes: [],
     reminders: { requestPermission: jest.fn().mockResolvedValue(true), replaceSchedule: jest.fn() },
     requestIdToken: jest.fn().mockResolvedValue(DEFAULT_LOGIN),

@@ -9,7 +9,7 @@ test('Zakat year and calculator', async ({ app, captureScreen }) => {
   await app.pressText(t('zakat.year.setDate'));
   await app.selectOption(t('zakat.year.month'), '9');
   await app.selectOption(t('zakat.year.day'), '1');
-  await app.getByRole('switch', t('zakat.reminder.label')).click();
+  await app.pressText(t('zakat.reminder.label'));
   await captureScreen('zakat-year');
   await app.pressButton(t('common.save'));
   await app.launch();
@@ -38,7 +38,7 @@ test('Zakat year and calculator', async ({ app, captureScreen }) => {
   await captureScreen('zakat-payment-instructions');
   await app.goBack();
   await app.pressButton(`${t('common.seeAll')}: ${t('wallet.impact.title')}`);
-  await app.pressText('Tailoring');
+  await app.pressText('House wiring');
   await captureScreen('zakat-timeline');
 });
 

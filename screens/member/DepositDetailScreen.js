@@ -52,6 +52,7 @@ export function DepositDetailScreen({ navigation, route }) {
         tone={statusBadge.tone}
         message={t(`wallet.deposit.statusMessages.${deposit.status}`)}
       />
+      {deposit.status === 'recorded' && <PaymentInstructions currency={deposit.currency} />}
       <RowGroup>
         <DetailRow label={t('form.date')} value={formatDate(deposit.date)} />
         <DetailRow label={t('wallet.deposit.kind')} value={t(`wallet.kinds.${deposit.kind}`)} />
@@ -63,7 +64,6 @@ export function DepositDetailScreen({ navigation, route }) {
           <DetailRow label={t('wallet.deposit.reviewNote')} value={deposit.reviewNote} />
         ) : null}
       </RowGroup>
-      {deposit.status === 'recorded' && <PaymentInstructions currency={deposit.currency} />}
     </Screen>
   );
 }

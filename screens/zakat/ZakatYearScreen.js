@@ -11,8 +11,8 @@ import { HeroAmount } from '../../components/common/HeroAmount';
 import { Row } from '../../components/common/Layout';
 import { Notice } from '../../components/common/Notice';
 import { showSuccessToast } from '../../components/common/Toast';
+import { CheckboxField } from '../../components/form/CheckboxField';
 import { SelectField } from '../../components/form/SelectField';
-import { SwitchField } from '../../components/form/SwitchField';
 import { FormScreen } from '../../components/screen/FormScreen';
 import { formatRemainingDays } from '../../components/zakat/zakatFormat';
 import { useAppForm } from '../../hooks/useAppForm';
@@ -86,7 +86,7 @@ export function ZakatYearScreen({ navigation }) {
         options={listOptions(MAX_DAY_COUNT, formatNumber)}
       />
       <Card>
-        <SwitchField
+        <CheckboxField
           name="isReminderRequested"
           icon="notifications-outline"
           label={t('zakat.reminder.label')}

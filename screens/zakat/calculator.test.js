@@ -1,14 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { buildDeposit } from '../../dev/testing/records';
+import { buildDeposit, buildUser } from '../../dev/testing/records';
 import {
   fillField,
   pressButton,
+  pressElement,
   pressText,
   renderApp,
   renderSignedInApp,
   selectOption,
 } from '../../dev/testing/renderApp';
+import { startStore } from '../../dev/testing/startStore';
+import { signIn, signOut } from '../../store/session';
 
 async function openCalculator(options) {
   const app = await renderSignedInApp(options);
@@ -34,7 +37,7 @@ async function restartOnCalculator(services) {
   await pressButton('Calculator');
 }
 
-test('leads into a deposit of the amount due, and sends no input to the server', async () => {
+test('leads into a deposit of the amount due, which is the only op sent', async () => {
   const { committedOps } = await openCalculator();
   await selectOption('Currency', 'EUR');
 
@@ -136,6 +139,32 @@ test('keeps the inputs across a restart, and they stay editable', async () => {
   await pressButton('Calculate Zakat');
 
   expect(screen.getByLabelText('Zakat due: $150.00')).toBeOnTheScreen();
+});
+
+test('stores the removal of one of two items', async () => {
+  const { services } = await openCalculator();
+  await addGold('100', '24');
+  await pressButton('Add silver');
+  await pressElement(screen.getAllByLabelText('Remove this item')[0]);
+
+  await restartOnCalculator(services);
+
+  expect(screen.queryByLabelText('Karat')).toBeNull();
+  expect(screen.getByLabelText('Fineness')).toHaveDisplayValue('');
+});
+
+test("does not show one account's inputs to the next", async () => {
+  const { server, services } = await openCalculator();
+  await fillField('Cash and savings', '1000');
+  server.addAccount('omar', buildUser());
+  services.requestIdToken.mockResolvedValue('omar');
+  const store = await act(() => startStore(services));
+  await store.dispatch(signOut());
+  await store.dispatch(signIn());
+
+  await restartOnCalculator(services);
+
+  expect(screen.getByLabelText('Cash and savings')).toHaveDisplayValue('');
 });
 
 test("clears yesterday's price", async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildDonation, buildProject } from '../../dev/testing/givingRecords';
 import { buildAllocation, buildDeposit, buildProgram, buildUser } from '../../dev/testing/records';
 import {
   fillField,
@@ -8,20 +9,6 @@ import {
   renderSignedInApp,
   setOnline,
 } from '../../dev/testing/renderApp';
-
-const PROJECT = { id: 'project', title: 'Village well' };
-
-const buildDonation = (status, overrides) => ({
-  id: status,
-  projectId: PROJECT.id,
-  amountMinor: 25_00,
-  refundedMinor: 0,
-  currency: 'USD',
-  status,
-  date: '2027-01-05',
-  createdAt: '2027-01-05T10:00:00Z',
-  ...overrides,
-});
 
 const getSharedHtml = (services) => services.sharePdf.mock.lastCall[0].html;
 const extractText = (html) => html.replace(/<[^>]*>/g, ' ').replace(/\s+/g, ' ');
@@ -82,12 +69,13 @@ test('covers only the chosen year', async () => {
 });
 
 test('counts paid and recorded donations, less refunds', async () => {
+  const project = buildProject();
   const donations = [
-    buildDonation('paid', { refundedMinor: 10_00 }),
-    ...['recorded', 'pending', 'failed', 'voided'].map((status) => buildDonation(status)),
+    buildDonation({ projectId: project.id, status: 'paid', refundedMinor: 10_00 }),
+    ...['recorded', 'pending', 'failed', 'voided'].map((status) => buildDonation({ status })),
   ];
 
-  const text = extractText(await shareStatement({ records: { projects: [PROJECT], donations } }));
+  const text = extractText(await shareStatement({ records: { projects: [project], donations } }));
 
   expect(text).toContain('Donation · USD $15.00 $25.00 —');
   expect(text).toContain('Village well After a refund of $10.00 Confirmed $15.00');
@@ -109,6 +97,14 @@ test('lists the outcomes of a program once, however often it was funded', async 
   const text = extractText(await shareStatement({ records: { programs: [program], allocations } }));
 
   expect(text.match(/Kano 8 5 2 \$0\.00/g)).toHaveLength(1);
+});
+
+test('totals the allocations per currency', async () => {
+  const allocations = ['USD', 'EUR', 'USD'].map((currency) => buildAllocation({ currency }));
+
+  const text = extractText(await shareStatement({ records: { allocations } }));
+
+  expect(text).toContain('Allocations Total: €200.00 · Total: $400.00');
 });
 
 test("escapes users' text", async () => {

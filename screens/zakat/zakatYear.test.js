@@ -48,7 +48,7 @@ describe('setting the date', () => {
     await saveRamadanReminder();
 
     expect(screen.getByText(/the reminder is off/)).toBeOnTheScreen();
-    expect(screen.getByRole('switch')).not.toBeChecked();
+    expect(screen.getByRole('checkbox')).not.toBeChecked();
     await pressButton('Back');
     expect(screen.getByText('1 Ramadan 1448 · Feb 8, 2027')).toBeOnTheScreen();
   });

@@ -1,11 +1,18 @@
 import { STATEMENT_STYLES } from './statementStyles';
 import { renderLines, renderOutcomes, renderStatus, renderSummary } from './statementTables';
 import { PAYMENT_STATUSES } from '../../../constants/statement';
-import { formatDate, formatTime, formatYear, joinCaption } from '../../../locales/format';
+import {
+  formatDate,
+  formatMoney,
+  formatTime,
+  formatYear,
+  joinCaption,
+} from '../../../locales/format';
 import { getDirection, i18n } from '../../../locales/i18n';
 import { buildStarPath } from '../../../theme/starPath';
 import { getTodayString } from '../../../utils/dates';
 import { html } from '../../../utils/html';
+import { listCurrencies, sumAmounts } from '../../../utils/totals';
 
 /**
  * Returns the argument of `sharePdf`, in the current language. The page loads no resource.
@@ -13,7 +20,7 @@ import { html } from '../../../utils/html';
  * @param {import('../../../store/selectors/statement').Statement} statement
  */
 export function buildStatementDocument(statement) {
-  const title = `${i18n.t('statement.documentTitle')} · ${formatYear(statement.year)}`;
+  const title = `${i18n.t('statement.documentTitle')} ${formatYear(statement.year)}`;
   const page = html`<!doctype html>
     <html lang="${i18n.language}" dir="${getDirection()}">
       <head>
@@ -28,13 +35,27 @@ export function buildStatementDocument(statement) {
           renderSummary(statement.payments),
           renderLegend(statement),
           renderLines(i18n.t('activity.filters.deposit'), statement.deposits),
-          renderLines(i18n.t('activity.filters.allocation'), statement.allocations),
+          renderLines(
+            i18n.t('activity.filters.allocation'),
+            statement.allocations,
+            formatAllocatedTotals(statement.allocations),
+          ),
           renderLines(i18n.t('activity.filters.donation'), statement.donations),
           renderOutcomes(statement.programs),
         ]}
       </body>
     </html>`;
   return { html: page.text, fileName: `hirfa-statement-${statement.year}.pdf`, title };
+}
+
+function formatAllocatedTotals(allocations) {
+  return joinCaption(
+    ...listCurrencies(allocations).map((currency) =>
+      i18n.t('statement.allocatedTotal', {
+        amount: formatMoney(sumAmounts(allocations, currency), currency),
+      }),
+    ),
+  );
 }
 
 function renderHeader({ year, user }, title) {
