@@ -20,20 +20,25 @@ function mapNonEmpty(object, mapValue) {
   return Object.fromEntries(entries.filter(([, value]) => Object.keys(value).length > 0));
 }
 
-/** Returns `{[op]: {[field]: limits}}`. The maxLength of a list applies to each item. */
+/**
+ * Returns `{[op]: {[field]: limits}}`. The maxLength of a list applies to each item, and a list of
+ * objects also holds the limits of their fields.
+ */
 function extractFieldLimits() {
   const { schemas } = parse(readFileSync('server/openapi.yaml', 'utf8'), {
     merge: true,
   }).components;
-  const pickLimits = (schema) =>
-    Object.fromEntries(
+  const pickFieldLimits = ({ $ref }) =>
+    mapNonEmpty(schemas[path.basename($ref)].properties ?? {}, pickLimits);
+  const pickLimits = (schema) => ({
+    ...Object.fromEntries(
       Object.entries({ ...schema, ...schema.items }).filter(([keyword]) =>
         LIMIT_KEYWORDS.includes(keyword),
       ),
-    );
-  return mapNonEmpty(schemas.OpPayloads.properties, ({ $ref }) =>
-    mapNonEmpty(schemas[path.basename($ref)].properties, pickLimits),
-  );
+    ),
+    ...(schema.items?.$ref && pickFieldLimits(schema.items)),
+  });
+  return mapNonEmpty(schemas.OpPayloads.properties, pickFieldLimits);
 }
 
 function buildTranslationLoaders() {

@@ -14,6 +14,7 @@ import { Caption } from '../common/Text';
  * @param {object} props
  * @param {ReturnType<import('../../hooks/useAppForm').useAppForm>} props.form
  * @param {(values: object) => unknown} props.onSubmit Called once every field is valid.
+ * @param {() => void} [props.onBack] Called instead of leaving the screen, until the form is saved.
  */
 export function FormScreen({
   form,
@@ -21,6 +22,7 @@ export function FormScreen({
   submitVariant,
   disabledReason,
   onSubmit,
+  onBack,
   children,
   ...frameProps
 }) {
@@ -46,21 +48,27 @@ export function FormScreen({
       <Screen isRefreshable={false} footer={footer} {...frameProps}>
         {children}
       </Screen>
-      <DiscardGuard form={form} />
+      <DiscardGuard form={form} onBack={onBack} />
     </FormProvider>
   );
 }
 
 /** Asks before navigation removes a form that holds unsaved input. */
-function DiscardGuard({ form }) {
+function DiscardGuard({ form, onBack }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
   const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove(isDirty, ({ data: { action } }) =>
-    form.getIsSaved() ? navigation.dispatch(action) : setBlockedAction(action),
-  );
+  usePreventRemove(isDirty || Boolean(onBack), ({ data: { action } }) => {
+    if (form.getIsSaved()) {
+      navigation.dispatch(action);
+    } else if (onBack) {
+      onBack();
+    } else {
+      setBlockedAction(action);
+    }
+  });
 
   return (
     blockedAction && (

@@ -7,18 +7,28 @@ import { spacing } from '../../theme/tokens';
 /**
  * A scrolling screen of a bounded number of sections.
  *
- * @param {import('./ScreenFrame').FrameProps & {isRefreshable?: boolean, onRefresh?: () => Promise}} props
+ * @param {import('./ScreenFrame').FrameProps & {
+ *   isRefreshable?: boolean,
+ *   onRefresh?: () => Promise,
+ *   scrollComponent?: typeof ScrollView,
+ * }} props
  */
-export function Screen({ isRefreshable = true, onRefresh, children, ...frameProps }) {
+export function Screen({
+  isRefreshable = true,
+  onRefresh,
+  scrollComponent: ScrollComponent = ScrollView,
+  children,
+  ...frameProps
+}) {
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollView
+      <ScrollComponent
         keyboardShouldPersistTaps="handled"
         refreshControl={isRefreshable ? <PullToRefresh onRefresh={onRefresh} /> : undefined}
         contentContainerStyle={styles.content}
       >
         {children}
-      </ScrollView>
+      </ScrollComponent>
     </ScreenFrame>
   );
 }
