@@ -76,7 +76,8 @@ func TestReplicasStartedTogetherMigrateAndServe(t *testing.T) {
 
 	for _, replica := range []replica{startReplica(t, databaseURL), startReplica(t, databaseURL)} {
 		const unknownProjectPath = "/projects/00000000-0000-4000-8000-000000000001"
-		response, err := replica.waitUntilListening(t).SendRequest(t.Context(), http.MethodGet, unknownProjectPath, nil, nil)
+		response, err := replica.waitUntilListening(t).
+			SendRequest(t.Context(), http.MethodGet, unknownProjectPath, nil, nil)
 
 		require.NoError(t, err)
 		assert.Contains(t, string(response.Body), "<h1>Project not found</h1>")
@@ -105,7 +106,12 @@ func TestShutdownFinishesRunningRequest(t *testing.T) {
 	}, waitTimeout, pollInterval)
 
 	require.NoError(t, replica.command.Process.Signal(syscall.SIGTERM))
-	require.Eventually(t, func() bool { return client.GetJSON(t.Context(), "/health", nil) != nil }, waitTimeout, pollInterval)
+	require.Eventually(
+		t,
+		func() bool { return client.GetJSON(t.Context(), "/health", nil) != nil },
+		waitTimeout,
+		pollInterval,
+	)
 	require.NoError(t, lock.Rollback())
 
 	assert.NoError(t, <-requestErrors)

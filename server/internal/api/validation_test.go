@@ -74,7 +74,12 @@ func TestNoOpPayloadCausesServerError(t *testing.T) {
 	t.Parallel()
 	giving := startGiving(t)
 	for op, schema := range loadSpec(t).Components.Schemas["OpPayloads"].Value.Properties {
-		caller := giving.CreateUser(domain.RoleMember, domain.RoleContractor, domain.RoleBeneficiary, domain.RoleReviewer)
+		caller := giving.CreateUser(
+			domain.RoleMember,
+			domain.RoleContractor,
+			domain.RoleBeneficiary,
+			domain.RoleReviewer,
+		)
 		forEachExtremeObject(schema.Value, giving.Project.ID, func(payload map[string]any) {
 			request := map[string]any{"clientId": uuid.New(), "op": op, "payload": payload}
 			assertAcceptedOrRejected(t, caller, "/ops", request)
@@ -120,7 +125,14 @@ func TestMalformedJSONIsBadRequest(t *testing.T) {
 	member := testserver.Start(t).CreateUser(domain.RoleMember)
 	for _, path := range []string{"/ops", "/auth/google", "/donations/checkout", "/webhooks/stripe"} {
 		for _, body := range []string{"", "{", "\x00", strings.Repeat("[", 100_000)} {
-			assert.Equal(t, http.StatusBadRequest, member.Send(http.MethodPost, path, body).Status, "%s %.9q", path, body)
+			assert.Equal(
+				t,
+				http.StatusBadRequest,
+				member.Send(http.MethodPost, path, body).Status,
+				"%s %.9q",
+				path,
+				body,
+			)
 		}
 	}
 }

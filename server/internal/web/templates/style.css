@@ -43,7 +43,10 @@ body {
   padding-bottom: 24px;
   background: var(--background);
   color: var(--text);
-  font: 1rem/1.5 system-ui, Roboto, sans-serif;
+  font:
+    1rem/1.5 system-ui,
+    Roboto,
+    sans-serif;
   overflow-wrap: anywhere;
 }
 
