@@ -10,6 +10,10 @@ import languages from '../constants/languages.json';
 import { getNumberFormat } from '../utils/intlFormats';
 
 const RIGHT_TO_LEFT_LANGUAGES = ['ar', 'ur'];
+const RIGHT_TO_LEFT_ISOLATE = '\u2067';
+const FIRST_STRONG_ISOLATE = '\u2068';
+const END_OF_ISOLATE = '\u2069';
+const STARTS_WITH_ISOLATE = /^[\u2067\u2068]/;
 
 /** The locale that formats numbers and dates, whatever the app's language is. */
 export const deviceLocale = getLocales()[0].languageTag;
@@ -26,7 +30,12 @@ export function getDeviceLanguage() {
 
 /** Keeps the groups of an amount, phone number or name in order inside right-to-left text. */
 export function isolateText(text) {
-  return getDirection() === 'rtl' ? `\u2068${text}\u2069` : text;
+  if (getDirection() === 'ltr') {
+    return text;
+  }
+  // A first-strong isolate skips nested isolates, and would lay a sequence of them out left to right.
+  const opener = STARTS_WITH_ISOLATE.test(text) ? RIGHT_TO_LEFT_ISOLATE : FIRST_STRONG_ISOLATE;
+  return opener + text + END_OF_ISOLATE;
 }
 
 /** Loads one language and makes it current. */

@@ -16,7 +16,7 @@ import { sessionEnded, sessionStarted } from './sessionSlice';
  * @property {string | null} lastError An error code.
  */
 
-export const MAX_ATTEMPTS = 5;
+const MAX_ATTEMPTS = 5;
 
 export const outboxSlice = createSlice({
   name: 'outbox',
