@@ -39,6 +39,7 @@ test('Zakat year and calculator', async ({ app, captureScreen }) => {
   await app.goBack();
   await app.pressButton(`${t('common.seeAll')}: ${t('wallet.impact.title')}`);
   await app.pressText('House wiring');
+  await scrollToTop(app.getByText(t('zakat.timeline.title')));
   await captureScreen('zakat-timeline');
 });
 

@@ -78,7 +78,7 @@ test('counts paid and recorded donations, less refunds', async () => {
   const text = extractText(await shareStatement({ records: { projects: [project], donations } }));
 
   expect(text).toContain('Donation · USD $15.00 $25.00 —');
-  expect(text).toContain('Village well After a refund of $10.00 Confirmed $15.00');
+  expect(text).toContain('Village water well After a refund of $10.00 Confirmed $15.00');
 });
 
 test('leaves out a rejected deposit and a returned allocation', async () => {

@@ -87,8 +87,8 @@ function renderLineDescription({ kind, program, project, note, refundedMinor, cu
 }
 
 /** @param {StatementLine[]} lines */
-export function renderLines(title, lines) {
-  return renderTable(title, lines, [
+export function renderLines(title, lines, caption) {
+  const columns = [
     { label: i18n.t('form.date'), className: 'date', renderCell: (line) => formatDate(line.date) },
     { label: i18n.t('statement.details'), className: 'text', renderCell: renderLineDescription },
     {
@@ -101,7 +101,8 @@ export function renderLines(title, lines) {
       className: 'figure',
       renderCell: (line) => formatMoney(line.amountMinor, line.currency),
     },
-  ]);
+  ];
+  return renderTable(title, lines, columns, caption);
 }
 
 /** @param {import('../../../api/schema').components['schemas']['Program'][]} programs */
