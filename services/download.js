@@ -1,7 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-const getDownloadDirectory = () => new Directory(Paths.cache, 'downloads');
+/** Holds the files that are handed to the share sheet. Sign-out deletes it. */
+export const getDownloadDirectory = () => new Directory(Paths.cache, 'downloads');
 
 /** Also deletes a file that remained because the process ended while the share sheet was open. */
 export function deleteDownloads() {

@@ -2,7 +2,7 @@ import PagerView from 'react-native-pager-view';
 import { WebView } from 'react-native-webview';
 
 import { DatePicker } from './DatePicker';
-import { shareDownload } from './download';
+import { deleteDownloads, shareDownload } from './download';
 import { pickImage } from './imagePicker';
 import { applyLayoutDirection } from './layoutDirection';
 import { sharePdf } from './pdf';
@@ -16,6 +16,7 @@ export const nativeServices = {
   PagerView,
   WebView,
   applyLayoutDirection,
+  deleteDownloads,
   linkPrefixes: ['hirfa://'],
   pickImage,
   reminders,

@@ -61,6 +61,7 @@ export const signOut =
       dispatch(sessionEnded({ isExpired }));
       dispatch(rescheduleZakatReminders());
       await clearCache(userId);
+      services.deleteDownloads();
       await dispatch(savePreferences({ onboardingRole: null }));
     });
 

@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '../../App';
 import { requestTestIdToken, TestLoginChooser } from '../TestLoginChooser';
 import { DatePicker } from './standIns/DatePicker';
-import { shareDownload } from './standIns/download';
+import { deleteDownloads, shareDownload } from './standIns/download';
 import { pickImage } from './standIns/imagePicker';
 import { applyLayoutDirection, DirectionRoot } from './standIns/layoutDirection';
 import { PagerView } from './standIns/PagerView';
@@ -21,6 +21,7 @@ const services = {
   WebView,
   apiUrl: `http://localhost:${apiPort}`,
   applyLayoutDirection,
+  deleteDownloads,
   linkPrefixes: [],
   pickImage,
   reminders,

@@ -19,6 +19,14 @@ test("sign-out erases the reviewer's data from the store", async () => {
   expect(JSON.stringify(store.getState())).not.toContain('Private detail');
 });
 
+test('sign-out deletes an export that remained on the phone', async () => {
+  const { services, store } = await startSignedInStore();
+
+  await store.dispatch(signOut());
+
+  expect(services.deleteDownloads).toHaveBeenCalled();
+});
+
 test('a failed admin op is not queued in the outbox', async () => {
   const { server, store } = await startSignedInStore();
   server.scriptRoute('POST /ops', () => undefined);
