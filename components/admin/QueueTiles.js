@@ -43,14 +43,12 @@ export function QueueTiles({ counts }) {
             style={[styles.tile, { flexBasis }]}
           >
             <Row isSpread>
+              <IconTile icon={icon} tone={count > 0 ? 'accent' : 'neutral'} size={34} />
               <Text variant="screenTitle" color={count > 0 ? 'text' : 'textMuted'}>
                 {formatCount(count)}
               </Text>
-              <IconTile icon={icon} tone={count > 0 ? 'accent' : 'neutral'} size={34} />
             </Row>
-            <Text variant="label" color="textMuted">
-              {title}
-            </Text>
+            <Text variant="label">{title}</Text>
           </Touchable>
         );
       })}
@@ -61,6 +59,7 @@ export function QueueTiles({ counts }) {
 const useStyles = createStyles((colors) => ({
   tile: {
     flexGrow: 1,
+    gap: spacing.xs,
     alignSelf: 'stretch',
     padding: spacing.md,
     borderRadius: radius.card,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -40,10 +40,14 @@ export function useAdminOps() {
   return { sendOp, sendOps };
 }
 
-/** `useAppForm` with `sendOp`, which also shows a rejection beside the field that caused it. */
+/**
+ * `useAppForm` with `sendOp`, which also shows a rejection beside the field that caused it.
+ * `isOutcomeUnknown` is true after a failure that does not tell whether the op was committed.
+ */
 export function useAdminForm(defaultValues) {
   const form = useAppForm(defaultValues);
   const adminOps = useAdminOps();
+  const [isOutcomeUnknown, setIsOutcomeUnknown] = useState(false);
 
   async function sendOp(op, payload) {
     try {
@@ -51,6 +55,7 @@ export function useAdminForm(defaultValues) {
       form.markSaved();
       return record;
     } catch (error) {
+      setIsOutcomeUnknown(!error.isRejection);
       if (error.field in defaultValues) {
         form.setError(error.field, { message: formatErrorCode(error.code) });
       }
@@ -58,7 +63,7 @@ export function useAdminForm(defaultValues) {
     }
   }
 
-  return { ...form, sendOp };
+  return { ...form, sendOp, isOutcomeUnknown };
 }
 
 /** Returns why the reviewer cannot act now on a record that belongs to ownerId, if they cannot. */

@@ -100,6 +100,9 @@ adminTest('programs', async ({ app, captureScreen }) => {
   await captureScreen('program-payments');
   await app.pressButton(t('accounting.disbursements.record'));
   await captureScreen('program-payment-form');
+  await app.goBack();
+  await app.pressText(t('accounting.disbursements.reverse'));
+  await captureScreen('program-payment-reversal');
 });
 
 adminTest('projects', async ({ app, captureScreen }) => {

@@ -47,12 +47,13 @@ export function AdminScreen({ navigation }) {
     <FormProvider {...filterForm}>
       <Screen
         title={t('common.tabs.admin')}
+        subtitle={counts.data && t(`accounting.periods.${filter.period}`)}
         headerAction={counts.data && <CurrencySwitcher currencies={currencies} />}
         onRefresh={() => Promise.all([counts.refresh(), overview.refresh()])}
       >
         {counts.data ? (
           <>
-            <PeriodFields />
+            <PeriodFields hasChips />
             {overview.data ? (
               <OverviewHero overview={overview.data} />
             ) : (

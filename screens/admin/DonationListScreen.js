@@ -63,7 +63,12 @@ function DonationCard({ item: { donation, projectTitle, user }, onVoid }) {
           ) : null}
         </Column>
         {donation.status === 'recorded' ? (
-          <Button label={t('accounting.donations.void')} variant="secondary" onPress={onVoid} />
+          <Button
+            label={t('accounting.donations.void')}
+            icon="close-circle-outline"
+            variant="secondary"
+            onPress={onVoid}
+          />
         ) : (
           <DonationStatusBadge donation={donation} />
         )}

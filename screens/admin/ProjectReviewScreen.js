@@ -38,7 +38,10 @@ export function ProjectReviewScreen({ navigation, route }) {
       isRefreshable={false}
       footer={status === 'pending' && <DecisionBar entity="project" targets={[target]} />}
     >
-      <ProjectCard project={project} badge={<ReviewStatusBadge status={status} />} />
+      <ProjectCard
+        project={{ ...project, description: '' }}
+        badge={<ReviewStatusBadge status={status} />}
+      />
       <DecisionDetails decidedAt={project.decidedAt} reviewNote={project.reviewNote} />
       {project.description ? (
         <Card title={t('programs.about')}>

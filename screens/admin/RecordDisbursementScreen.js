@@ -59,6 +59,9 @@ export function RecordDisbursementScreen({ navigation, route }) {
       disabledReason={disabledReason}
       onSubmit={saveDisbursement}
     >
+      {form.isOutcomeUnknown && (
+        <Notice tone="danger" message={t('accounting.disbursements.unconfirmed')} />
+      )}
       <UnreceivedNotice funding={funding} currency={currency} />
       <AmountCard
         name="amount"

@@ -182,6 +182,7 @@ describe('Program', () => {
     });
     await enterPayment('100');
     await pressButton('Record $100.00');
+    expect(screen.getByText(/^This payment may already be saved/)).toBeOnTheScreen();
 
     await pressButton('Record $100.00');
 

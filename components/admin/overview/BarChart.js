@@ -35,7 +35,9 @@ export function BarChart({ bars, isCentered = false }) {
         </Row>
         <View style={getDirection() === 'rtl' && styles.mirrored}>
           <Svg width="100%" height={BAR_HEIGHT}>
-            <Rect width="100%" height={BAR_HEIGHT} rx={BAR_RADIUS} fill={colors.progressTrack} />
+            {!isCentered && (
+              <Rect width="100%" height={BAR_HEIGHT} rx={BAR_RADIUS} fill={colors.progressTrack} />
+            )}
             <Rect
               x={`${isCentered ? (100 - percent) / 2 : 0}%`}
               width={`${percent}%`}

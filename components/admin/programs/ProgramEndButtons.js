@@ -22,6 +22,7 @@ export function ProgramEndButtons({ program }) {
         icon="lock-closed-outline"
         title={program.title}
         message={t('admin.programs.close.message')}
+        cancelLabel={t('common.goBack')}
         isDestructive
         onConfirm={() => endProgram('close')}
       />
