@@ -21,7 +21,7 @@ export const VOLUNTEER_KIND_ICONS = { volunteer: 'hand-left-outline', worker: 'b
 
 export const PRESET_AMOUNTS_MAJOR = [5, 10, 25, 50, 100, 250];
 
-/** Scales the presets to a currency's order of magnitude. It never converts an amount. */
+/** Whitespace-separated codes by the order of magnitude of their presets. Others use 1. */
 export const CURRENCIES_BY_PRESET_MULTIPLIER = {
   10: `BOB BWP CNY CUP CZK DKK EGP ERN GHS GTQ HKD HNL LSL MAD MDL MKD MOP MRU MUR MVR MXN NAD NIO
     NOK PHP SBD SCR SEK SLE SRD STN SZL THB TJS TRY TTD TWD UAH UYU ZAR ZMW ZWG`,

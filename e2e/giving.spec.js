@@ -54,6 +54,19 @@ test('a cancelled checkout that is continued makes one donation', async ({ app, 
   expect(queryDonations(server, 25_00)).toEqual([{ method: 'card', status: 'paid' }]);
 });
 
+test('a refunded payment has one row in Activity', async ({ app }) => {
+  await openCheckout(app);
+  await payWithTestCard(app);
+  await expect(app.getByText('Confirming your payment')).toBeVisible();
+  await sendCheckoutEvent(app, 'webhook');
+
+  await sendCheckoutEvent(app, 'refund');
+  await app.launch();
+  await app.openTab('activity');
+
+  await expect(app.getByRole('button', /\$25\.00/)).toContainText('Refunded');
+});
+
 test('acceptance 10: Sharing', async ({ app, context, server }) => {
   const title = 'Food & water #2 بئر 🌙 <script>';
   const reviewer = await signInThroughApi(server, 'reviewer');

@@ -69,7 +69,7 @@ export function PaymentResult({ donation, isSubmitted, onResume }) {
   return (
     <Screen title={t('give.donation.title')} footer={footer}>
       <Hero style={styles.hero}>
-        <StarEmblem icon={icon} tone={result === 'paid' ? 'accent' : 'hero'} size={128} />
+        <StarEmblem icon={icon} tone={result === 'paid' ? 'accent' : 'surface'} size={128} />
         <Text role="heading" variant="section" color="onHero" isCentered>
           {heading}
         </Text>

@@ -19,6 +19,11 @@ test('card payment', async ({ app, captureScreen }) => {
   await captureScreen('give-home');
   await app.openTab('give');
   await captureScreen('give-projects');
+  await app.fillField(t('give.search'), 'school');
+  await captureScreen('give-projects-generated-banner');
+  await app.fillField(t('give.search'), 'astronomy');
+  await captureScreen('give-projects-no-matches');
+  await app.pressButton(t('common.showAll'));
   await app.pressText(PROJECT_TITLE);
   await captureScreen('give-project-detail');
   await app.pressButton(t('give.card.pay'));
