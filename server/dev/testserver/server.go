@@ -37,7 +37,12 @@ type Server struct {
 // Start returns a server that stops when the test ends. Each override may replace dependencies.
 func Start(t testing.TB, overrides ...func(*api.Dependencies)) *Server {
 	t.Helper()
-	databaseURL := CreateDatabase(t)
+	return StartOnDatabase(t, CreateDatabase(t), overrides...)
+}
+
+// StartOnDatabase is Start on an existing database, such as another server's.
+func StartOnDatabase(t testing.TB, databaseURL string, overrides ...func(*api.Dependencies)) *Server {
+	t.Helper()
 	require.NoError(t, store.Migrate(t.Context(), databaseURL))
 
 	server := &Server{t: t, DatabaseURL: databaseURL, Stripe: fakestripe.Start()}
