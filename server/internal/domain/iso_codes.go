@@ -3,6 +3,8 @@ package domain
 import (
 	_ "embed"
 	"encoding/json"
+	"maps"
+	"slices"
 )
 
 // `npm run generate` copies both tables into the app. Never remove a code or change an exponent:
@@ -40,4 +42,9 @@ func IsCountry(code string) bool {
 // GetExponent returns the number of decimals that ISO 4217 gives currency.
 func GetExponent(currency string) int {
 	return currencyExponents[currency]
+}
+
+// ListCurrencies returns the supported ISO 4217 codes in alphabetical order.
+func ListCurrencies() []string {
+	return slices.Sorted(maps.Keys(currencyExponents))
 }
