@@ -10,14 +10,15 @@ import (
 	"github.com/labstack/echo/v5/middleware"
 )
 
-// minGzipBytes leaves small responses uncompressed: they fit one packet anyway.
-const minGzipBytes = 1024
-
 // NewRouter returns the handler for every route of openapi.yaml.
 func NewRouter(dependencies Dependencies) (*echo.Echo, error) {
 	spec, err := GetSpec()
 	if err != nil {
 		return nil, fmt.Errorf("load OpenAPI document: %w", err)
+	}
+	compressResponse, err := newCompressor()
+	if err != nil {
+		return nil, err
 	}
 
 	router := echo.New()
@@ -29,10 +30,7 @@ func NewRouter(dependencies Dependencies) (*echo.Echo, error) {
 		newRequestLogger(dependencies.Logger),
 		middleware.Recover(),
 		middleware.Secure(),
-		middleware.GzipWithConfig(middleware.GzipConfig{
-			MinLength: minGzipBytes,
-			Skipper:   func(c *echo.Context) bool { return c.Path() == "/images/:name" },
-		}),
+		compressResponse,
 		newRequestTimeout(),
 		newAuthenticator(spec, dependencies.Sessions),
 		newRateLimiter(),
