@@ -31,7 +31,8 @@ var exportQueries = map[domain.ExportDataset]string{
 			to_char(allocations.created_at, ` + exportTimeFormat + `) AS created_at_utc,
 			to_char(returned_at, ` + exportTimeFormat + `) AS returned_at_utc
 		FROM allocations JOIN people ON people.id = user_id JOIN programs ON programs.id = program_id
-		WHERE @currency IN ('', allocations.currency) AND CAST(allocations.created_at AS date) BETWEEN @from AND @to
+		WHERE @currency IN ('', allocations.currency)
+		AND allocations.created_at >= @start AND allocations.created_at < @end
 		ORDER BY allocations.created_at, allocations.id`,
 
 	domain.ExportDatasetDisbursements: `
@@ -58,6 +59,6 @@ var exportQueries = map[domain.ExportDataset]string{
 		FROM audit_entries
 		LEFT JOIN people actors ON actors.id = actor_id
 		LEFT JOIN people owners ON owners.id = owner_id
-		WHERE (currency IS NULL OR @currency IN ('', currency)) AND CAST(at AS date) BETWEEN @from AND @to
+		WHERE (currency IS NULL OR @currency IN ('', currency)) AND at >= @start AND at < @end
 		ORDER BY at, audit_entries.id`,
 }
