@@ -4,58 +4,85 @@ import (
 	"cmp"
 
 	"hirfa/internal/domain"
-
-	"github.com/google/uuid"
-	"gorm.io/gorm"
 )
 
-func (tx *transaction) createAllocation(payload domain.AllocationCreatePayload) (*domain.Allocation, error) {
-	program, err := findProgramFunding(tx.db, payload.ProgramID)
-	if err != nil {
-		return nil, err
-	}
-	if err := cmp.Or(
-		domain.CheckMinimumAmount(payload.AmountMinor, 1),
-		program.CheckNotOwnedBy(tx.actor.ID),
-		program.CheckOpen(),
-		domain.CheckCurrency(payload.Currency, program.Currency),
-	); err != nil {
-		return nil, err
-	}
-	if err := tx.debitAllocation(payload); err != nil {
-		return nil, err
-	}
+// createAllocationQuery makes the four writes of the busiest op in one round trip. Each reads from
+// the previous one, which fixes their order: the program's row, on which every funder waits until
+// the transaction commits, is locked last.
+const createAllocationQuery = `
+	WITH debited AS (
+		@debit RETURNING user_id, currency
+	), inserted AS (
+		INSERT INTO allocations (id, client_id, user_id, program_id, amount_minor, currency, status, created_at)
+		SELECT @id, @id, user_id, @program, @amount, currency, 'active', @now FROM debited
+		RETURNING id, user_id, amount_minor, currency, created_at
+	), audited AS (
+		INSERT INTO audit_entries (id, actor_id, owner_id, entity, entity_id, action, amount_minor, currency, at)
+		SELECT @auditID, user_id, user_id, 'allocation', id, 'create', amount_minor, currency, created_at FROM inserted
+		RETURNING actor_id, amount_minor, currency
+	), funded AS (
+		UPDATE programs SET funded_minor = funded_minor + amount_minor FROM audited
+		WHERE programs.id = @program AND contractor_user_id <> actor_id AND status = 'open'
+		AND programs.currency = audited.currency AND amount_minor <= funding_goal_minor - funded_minor
+		RETURNING programs.id
+	)
+	SELECT EXISTS (SELECT FROM debited), EXISTS (SELECT FROM funded)`
 
+// createAllocation writes first, and checks the rules only to name the one that stopped a write.
+func (tx *transaction) createAllocation(payload domain.AllocationCreatePayload) (*domain.Allocation, error) {
+	if err := domain.CheckMinimumAmount(payload.AmountMinor, 1); err != nil {
+		return nil, err
+	}
 	allocation := &domain.Allocation{
 		ID:          tx.clientID,
 		ClientID:    tx.clientID,
 		UserID:      tx.actor.ID,
-		ProgramID:   program.ID,
+		ProgramID:   payload.ProgramID,
 		AmountMinor: payload.AmountMinor,
 		Currency:    payload.Currency,
 		Status:      domain.AllocationStatusActive,
 		CreatedAt:   tx.now,
 	}
-	if err := tx.db.Create(allocation).Error; err != nil {
-		return nil, err
+
+	var isDebited, isFunded bool
+	err := tx.db.Raw(createAllocationQuery, map[string]any{
+		"debit":   buildDebit(allocation.UserID, allocation.Currency, allocation.AmountMinor),
+		"id":      allocation.ID,
+		"program": allocation.ProgramID,
+		"amount":  allocation.AmountMinor,
+		"now":     allocation.CreatedAt,
+		"auditID": newAuditEntryID(),
+	}).Row().Scan(&isDebited, &isFunded)
+	if err != nil || isFunded {
+		return allocation, err
 	}
-	if err := tx.auditAllocation(allocation, "create"); err != nil {
-		return nil, err
-	}
-	return allocation, tx.changeFunding(program.ID, allocation.AmountMinor)
+	return allocation, tx.retryFunding(allocation, isDebited)
 }
 
-func (tx *transaction) debitAllocation(payload domain.AllocationCreatePayload) error {
-	isCovered, err := tx.debitWallet(tx.actor.ID, payload.Currency, payload.AmountMinor)
-	if err != nil || isCovered {
+// retryFunding locks the program and returns the violated rule. If none is, a concurrent op has
+// just made room, and it funds the program.
+func (tx *transaction) retryFunding(allocation *domain.Allocation, isDebited bool) error {
+	program, err := lockRecord[domain.Program](tx, allocation.ProgramID)
+	if err != nil {
 		return err
 	}
-	balanceMinor, err := tx.getBalance(tx.actor.ID, payload.Currency)
+	if err := cmp.Or(
+		program.CheckNotOwnedBy(allocation.UserID),
+		program.CheckOpen(),
+		domain.CheckCurrency(allocation.Currency, program.Currency),
+	); err != nil {
+		return err
+	}
+	if isDebited {
+		return tx.changeFunding(program, allocation.AmountMinor)
+	}
+
+	balanceMinor, err := tx.getBalance(allocation.UserID, allocation.Currency)
 	if err != nil {
 		return err
 	}
 	return domain.FieldErrorf(domain.ErrorCodeInsufficientBalance, "amountMinor",
-		"%d exceeds available balance %d", payload.AmountMinor, balanceMinor)
+		"%d exceeds available balance %d", allocation.AmountMinor, balanceMinor)
 }
 
 func (tx *transaction) returnAllocation(payload domain.RecordIDPayload) (*domain.Allocation, error) {
@@ -75,47 +102,28 @@ func (tx *transaction) returnAllocation(payload domain.RecordIDPayload) (*domain
 	if err := tx.creditWallet(allocation.UserID, allocation.Currency, allocation.AmountMinor); err != nil {
 		return nil, err
 	}
-	if err := tx.auditAllocation(allocation, "return"); err != nil {
+	if err := tx.appendAuditEntry(domain.AuditEntry{
+		OwnerID:     &allocation.UserID,
+		Entity:      "allocation",
+		EntityID:    allocation.ID,
+		Action:      "return",
+		AmountMinor: &allocation.AmountMinor,
+		Currency:    &allocation.Currency,
+	}); err != nil {
 		return nil, err
 	}
-	return allocation, tx.changeFunding(allocation.ProgramID, -allocation.AmountMinor)
+
+	program, err := lockRecord[domain.Program](tx, allocation.ProgramID)
+	if err != nil {
+		return nil, err
+	}
+	return allocation, tx.changeFunding(program, -allocation.AmountMinor)
 }
 
-// changeFunding adds deltaMinor to an open program's total. Call it last: every funder of the
-// program waits on this row lock until the transaction commits.
-func (tx *transaction) changeFunding(programID uuid.UUID, deltaMinor int64) error {
-	result := tx.db.Exec(`
-		UPDATE programs SET funded_minor = funded_minor + ?
-		WHERE id = ? AND status = 'open' AND funded_minor + ? BETWEEN disbursed_minor AND funding_goal_minor`,
-		deltaMinor, programID, deltaMinor)
-	if result.Error != nil || result.RowsAffected == 1 {
-		return result.Error
-	}
-
-	// Lock the row to name the violated rule. If none is, a concurrent op has just made room.
-	program, err := findProgramFunding(tx.db.Clauses(forUpdate), programID)
-	if err != nil {
-		return err
-	}
+// changeFunding adds deltaMinor to the total of a locked program, which must be open.
+func (tx *transaction) changeFunding(program *domain.Program, deltaMinor int64) error {
 	if err := cmp.Or(program.CheckOpen(), program.CheckFundingChange(deltaMinor)); err != nil {
 		return err
 	}
 	return tx.db.Model(program).Update("FundedMinor", program.FundedMinor+deltaMinor).Error
-}
-
-// findProgramFunding loads only the columns that the funding rules read.
-func findProgramFunding(db *gorm.DB, id uuid.UUID) (*domain.Program, error) {
-	const columns = "id, contractor_user_id, status, currency, funding_goal_minor, funded_minor, disbursed_minor"
-	return findRecord[domain.Program](db.Select(columns), id)
-}
-
-func (tx *transaction) auditAllocation(allocation *domain.Allocation, action string) error {
-	return tx.appendAuditEntry(domain.AuditEntry{
-		OwnerID:     &allocation.UserID,
-		Entity:      "allocation",
-		EntityID:    allocation.ID,
-		Action:      action,
-		AmountMinor: &allocation.AmountMinor,
-		Currency:    &allocation.Currency,
-	})
 }

@@ -65,5 +65,7 @@ func (tx *transaction) returnNewestAllocations(userID uuid.UUID, currency string
 	}
 	// One parameter holds every id, because a statement takes at most 65,535 parameters.
 	return tx.returnAllocations(
-		tx.db.Raw("SELECT CAST(string_to_table(?, ',') AS uuid)", strings.Join(ids.Strings(), ",")))
+		"id IN (SELECT CAST(string_to_table(?, ',') AS uuid))",
+		strings.Join(ids.Strings(), ","),
+	)
 }

@@ -74,7 +74,7 @@ func (s *Store) executeOnce(
 			return err
 		}
 		// The actor is read after the lock, so no op follows the deletion of its account.
-		actor, err := findActiveUser(db, userID)
+		actor, err := findActiveUser(db.Select("id, roles"), userID)
 		if err != nil {
 			return err
 		}

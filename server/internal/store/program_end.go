@@ -54,8 +54,7 @@ func (tx *transaction) endContractorPrograms(userID uuid.UUID) error {
 
 // cancelPrograms returns the allocations of the programs that idQuery selects, and closes them.
 func (tx *transaction) cancelPrograms(idQuery *gorm.DB) error {
-	allocationIDs := tx.selectIDs("allocations", "status = 'active' AND program_id IN (?)", idQuery)
-	if err := tx.returnAllocations(allocationIDs); err != nil {
+	if err := tx.returnAllocations("program_id IN (?)", idQuery); err != nil {
 		return err
 	}
 	if err := tx.db.Exec("UPDATE programs SET is_cancelled = true WHERE id IN (?)", idQuery).Error; err != nil {

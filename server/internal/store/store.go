@@ -35,7 +35,7 @@ func Open(databaseURL string, getTime func() time.Time) (*Store, error) {
 	connectionConfig.RuntimeParams["statement_timeout"] = statementTimeout
 	connectionConfig.RuntimeParams["timezone"] = "UTC"
 
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimestampsAsUTC))
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerCodecs))
 	connectionCount := max(8, 2*runtime.GOMAXPROCS(0))
 	pool.SetMaxOpenConns(connectionCount)
 	pool.SetMaxIdleConns(connectionCount)
@@ -53,11 +53,17 @@ func Open(databaseURL string, getTime func() time.Time) (*Store, error) {
 	return &Store{db: db, pool: pool, exportSemaphore: make(chan struct{}, maxConcurrentExports)}, nil
 }
 
-func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {
+func registerCodecs(_ context.Context, connection *pgx.Conn) error {
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	// A uuid.UUID gives its value as text. pgx would first try, and fail, to encode that in binary.
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "uuid",
+		OID:   pgtype.UUIDOID,
+		Codec: &pgtype.TextFormatOnlyCodec{Codec: pgtype.UUIDCodec{}},
 	})
 	return nil
 }

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"database/sql"
+	"strings"
 
 	"hirfa/internal/domain"
 
@@ -45,21 +46,24 @@ const epochExpression = `concat_ws('-', (pg_control_system()).system_identifier,
 	left(pg_walfile_name(pg_current_wal_lsn()), 8), CAST(CAST('users' AS regclass) AS oid))`
 
 var (
-	firstSyncKeysQuery = buildKeysQuery(buildVisibleRowsQuery(true))
+	firstSyncKeysQuery = buildKeysQuery(buildVisibleRowsQuery(syncSource.getFirstSyncFilter))
 	changedKeysQuery   = buildKeysQuery(buildChangedRowsQuery("CAST(@to AS pg_snapshot)"))
-	syncProbeQuery     = `SELECT ` + epochExpression + ` AS epoch,
-		CAST(pg_current_snapshot() AS text) AS snapshot,
-		EXISTS (SELECT FROM users WHERE id = @user AND deleted_at IS NULL) AS is_active_user,
-		EXISTS (` + buildChangedRowsQuery("pg_current_snapshot()") + `) AS has_changes`
+
+	// syncProbeQuery has its parameters numbered once: GORM would rebuild its text for every poll.
+	syncProbeQuery = strings.NewReplacer("@user", "$1", "@from", "$2").Replace(`
+		SELECT ` + epochExpression + `, CAST(pg_current_snapshot() AS text),
+			EXISTS (SELECT FROM users WHERE id = @user AND deleted_at IS NULL),
+			EXISTS (` + buildChangedRowsQuery("pg_current_snapshot()") + `)`)
 )
 
-// buildChangedRowsQuery selects the visible rows committed after @from and by toSnapshot. The
-// first two conditions are redundant: they give the indexes a closed range.
+// buildChangedRowsQuery selects the visible rows committed after @from and by toSnapshot. isInRange
+// is redundant: it gives the indexes a closed range. OFFSET 0 keeps PostgreSQL from copying the
+// outer conditions into every branch, which makes an idle poll's query a fifth slower.
 func buildChangedRowsQuery(toSnapshot string) string {
-	return `SELECT * FROM (` + buildVisibleRowsQuery(false) + `) visible
-		WHERE change_xid >= pg_snapshot_xmin(CAST(@from AS pg_snapshot))
-		AND change_xid < pg_snapshot_xmax(` + toSnapshot + `)
-		AND NOT pg_visible_in_snapshot(change_xid, CAST(@from AS pg_snapshot))
+	isInRange := `change_xid >= pg_snapshot_xmin(CAST(@from AS pg_snapshot))
+		AND change_xid < pg_snapshot_xmax(` + toSnapshot + `)`
+	return `SELECT * FROM (` + buildVisibleRowsQuery(func(syncSource) string { return isInRange }) + ` OFFSET 0) visible
+		WHERE NOT pg_visible_in_snapshot(change_xid, CAST(@from AS pg_snapshot))
 		AND pg_visible_in_snapshot(change_xid, ` + toSnapshot + `)`
 }
 
@@ -71,14 +75,13 @@ func buildKeysQuery(rowsQuery string) string {
 
 // GetSyncPage returns the next page of records that userID may see and that changed after since.
 func (s *Store) GetSyncPage(ctx context.Context, userID uuid.UUID, since string) (domain.SyncPage, error) {
-	db := s.db.WithContext(ctx)
 	page := domain.SyncPage{Deleted: []domain.Deletion{}}
 
 	var cursor syncCursor
 	if since != "" && decodeCursor(since, &cursor) != nil {
 		return page, domain.FieldErrorf(domain.ErrorCodeInvalidInput, "since", "is malformed")
 	}
-	probe, err := probeChanges(db, userID, cursor.FromSnapshot)
+	probe, err := s.probeChanges(ctx, userID, cursor.FromSnapshot)
 	if err != nil {
 		return page, err
 	}
@@ -91,18 +94,17 @@ func (s *Store) GetSyncPage(ctx context.Context, userID uuid.UUID, since string)
 		page.Cursor, err = encodeCursor(syncCursor{Epoch: probe.Epoch, FromSnapshot: probe.Snapshot})
 		return page, err
 	}
-	err = db.Transaction(func(db *gorm.DB) error {
+	err = s.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
 		return readSyncPage(db, userID, cursor, &page)
 	}, readOnlySnapshot)
 	return page, err
 }
 
-func probeChanges(db *gorm.DB, userID uuid.UUID, fromSnapshot string) (syncProbe, error) {
+func (s *Store) probeChanges(ctx context.Context, userID uuid.UUID, fromSnapshot string) (syncProbe, error) {
 	var probe syncProbe
-	err := db.Raw(syncProbeQuery, map[string]any{
-		"user": userID,
-		"from": sql.NullString{String: fromSnapshot, Valid: fromSnapshot != ""},
-	}).Scan(&probe).Error
+	err := s.pool.
+		QueryRowContext(ctx, syncProbeQuery, userID, sql.NullString{String: fromSnapshot, Valid: fromSnapshot != ""}).
+		Scan(&probe.Epoch, &probe.Snapshot, &probe.IsActiveUser, &probe.HasChanges)
 	if err == nil && !probe.IsActiveUser {
 		return probe, newUnknownUserError(userID)
 	}

@@ -1,6 +1,7 @@
 package store
 
 import (
+	"cmp"
 	"fmt"
 	"strings"
 
@@ -69,16 +70,17 @@ func getSyncDestinations(page *domain.SyncPage) map[string]any {
 	}
 }
 
-// buildVisibleRowsQuery lists (change_xid, table_name, id) for every row that @user may see.
-func buildVisibleRowsQuery(isFirstSync bool) string {
+// buildVisibleRowsQuery lists (change_xid, table_name, id) for every row that @user may see and that
+// passes the filter of its source.
+func buildVisibleRowsQuery(getFilter func(syncSource) string) string {
 	branches := make([]string, len(syncSources))
 	for index, source := range syncSources {
-		condition := source.condition
-		if isFirstSync && source.firstSyncCondition != "" {
-			condition += " AND (" + source.firstSyncCondition + ")"
-		}
-		branches[index] = fmt.Sprintf(
-			"SELECT change_xid, text '%[1]s' AS table_name, id FROM %[1]s WHERE %[2]s", source.table, condition)
+		branches[index] = fmt.Sprintf("SELECT change_xid, text '%[1]s' AS table_name, id FROM %[1]s WHERE %s AND (%s)",
+			source.table, source.condition, getFilter(source))
 	}
 	return strings.Join(branches, " UNION ALL ")
+}
+
+func (s syncSource) getFirstSyncFilter() string {
+	return cmp.Or(s.firstSyncCondition, "true")
 }

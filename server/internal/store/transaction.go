@@ -33,7 +33,7 @@ var readOnlySnapshot = &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOn
 type transaction struct {
 	db  *gorm.DB
 	now time.Time
-	// actor is the zero User for an operator command, a webhook or a job.
+	// actor holds at least ID and Roles. It is the zero User for an operator command, a webhook or a job.
 	actor domain.User
 	// clientID is the op's idempotency key, and the id of the record that it creates.
 	clientID uuid.UUID

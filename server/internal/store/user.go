@@ -9,7 +9,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 )
 
 // FindOrCreateUser returns the user with identity's subject, and whether it was just created.
@@ -71,9 +70,12 @@ func newUnknownUserError(id uuid.UUID) error {
 }
 
 func (tx *transaction) updateUser(payload domain.UserUpdatePayload) (*domain.User, error) {
-	user := tx.actor
+	user, err := lockRecord[domain.User](tx, tx.actor.ID)
+	if err != nil {
+		return nil, err
+	}
 	// Updates skips zero values, which are the properties absent from payload.
-	err := tx.db.Model(&user).Clauses(clause.Returning{}).Updates(domain.User{
+	err = tx.db.Model(user).Updates(domain.User{
 		DisplayName: payload.DisplayName,
 		Country:     payload.Country,
 		Currency:    payload.Currency,
@@ -81,9 +83,9 @@ func (tx *transaction) updateUser(payload domain.UserUpdatePayload) (*domain.Use
 		Theme:       payload.Theme,
 	}).Error
 	if err != nil || payload.DisplayName == "" {
-		return &user, err
+		return user, err
 	}
-	return &user, tx.db.Exec(
+	return user, tx.db.Exec(
 		"UPDATE enrollments SET trainee_name = ? WHERE beneficiary_id = ? AND trainee_name <> ?",
 		user.DisplayName, user.ID, user.DisplayName).Error
 }

@@ -1,6 +1,10 @@
 package store
 
-import "github.com/google/uuid"
+import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+)
 
 func (tx *transaction) creditWallet(userID uuid.UUID, currency string, amountMinor int64) error {
 	return tx.db.Exec(`
@@ -10,12 +14,18 @@ func (tx *transaction) creditWallet(userID uuid.UUID, currency string, amountMin
 		userID, currency, amountMinor).Error
 }
 
-// debitWallet reports whether the balance covered amountMinor. If not, it changes nothing.
-func (tx *transaction) debitWallet(userID uuid.UUID, currency string, amountMinor int64) (bool, error) {
-	result := tx.db.Exec(`
+// buildDebit returns a statement that updates no row unless the balance covers amountMinor.
+func buildDebit(userID uuid.UUID, currency string, amountMinor int64) clause.Expr {
+	return gorm.Expr(`
 		UPDATE wallets SET balance_minor = balance_minor - ?
 		WHERE user_id = ? AND currency = ? AND balance_minor >= ?`,
 		amountMinor, userID, currency, amountMinor)
+}
+
+// debitWallet reports whether the balance covered amountMinor. If not, it changes nothing.
+func (tx *transaction) debitWallet(userID uuid.UUID, currency string, amountMinor int64) (bool, error) {
+	debit := buildDebit(userID, currency, amountMinor)
+	result := tx.db.Exec(debit.SQL, debit.Vars...)
 	return result.RowsAffected == 1, result.Error
 }
 

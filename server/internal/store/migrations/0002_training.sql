@@ -54,8 +54,6 @@ CREATE TABLE programs (
     change_xid          xid8 NOT NULL DEFAULT pg_current_xact_id()
 );
 CREATE INDEX programs_published_sync ON programs (change_xid) WHERE published_at IS NOT NULL;
-CREATE INDEX programs_unpublished_sync ON programs (contractor_user_id, change_xid)
-    WHERE published_at IS NULL;
 CREATE INDEX programs_contractor ON programs (contractor_user_id);
 CREATE INDEX programs_published ON programs (published_at, id) WHERE published_at IS NOT NULL;
 CREATE INDEX programs_status ON programs (status, published_at, id) WHERE published_at IS NOT NULL;
