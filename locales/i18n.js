@@ -28,14 +28,15 @@ export function getDeviceLanguage() {
   return getLocales().find(({ languageCode }) => languageCode in languages)?.languageCode ?? 'en';
 }
 
+/** A first-strong isolate skips nested isolates, and would order a sequence of them left to right. */
+function isolateLine(line) {
+  const opener = STARTS_WITH_ISOLATE.test(line) ? RIGHT_TO_LEFT_ISOLATE : FIRST_STRONG_ISOLATE;
+  return opener + line + END_OF_ISOLATE;
+}
+
 /** Keeps the groups of an amount, phone number or name in order inside right-to-left text. */
 export function isolateText(text) {
-  if (getDirection() === 'ltr') {
-    return text;
-  }
-  // A first-strong isolate skips nested isolates, and would lay a sequence of them out left to right.
-  const opener = STARTS_WITH_ISOLATE.test(text) ? RIGHT_TO_LEFT_ISOLATE : FIRST_STRONG_ISOLATE;
-  return opener + text + END_OF_ISOLATE;
+  return getDirection() === 'rtl' ? String(text).replace(/.+/g, isolateLine) : text;
 }
 
 /** Loads one language and makes it current. */
