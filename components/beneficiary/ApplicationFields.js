@@ -5,9 +5,8 @@ import { APPLICATION_LIMITS, buildPayload } from './applicationForm';
 import { ApplicationSummary } from './ApplicationSummary';
 import { CIRCUMSTANCE_ICONS } from '../../constants/circumstances';
 import { toggleItem } from '../../utils/selection';
-import { Row } from '../common/Layout';
 import { Notice } from '../common/Notice';
-import { OptionCard } from '../common/OptionCard';
+import { OptionGrid } from '../common/OptionGrid';
 import { AmountCard } from '../form/AmountCard';
 import { CountryField } from '../form/CountryField';
 import { CurrencyPill } from '../form/CurrencyField';
@@ -38,19 +37,15 @@ export function CircumstanceFields() {
   const { value: tags, onChange } = useField({ name: 'circumstanceTags', isOptional: true });
   return (
     <>
-      <Row gap="sm" isWrapping>
-        {Object.entries(CIRCUMSTANCE_ICONS).map(([tag, icon]) => (
-          <OptionCard
-            key={tag}
-            role="checkbox"
-            icon={icon}
-            label={t(`beneficiary.circumstances.${tag}`)}
-            isCompact
-            isSelected={tags.includes(tag)}
-            onPress={() => onChange(toggleItem(tags, tag))}
-          />
-        ))}
-      </Row>
+      <OptionGrid
+        options={Object.entries(CIRCUMSTANCE_ICONS).map(([tag, icon]) => ({
+          role: 'checkbox',
+          icon,
+          label: t(`beneficiary.circumstances.${tag}`),
+          isSelected: tags.includes(tag),
+          onPress: () => onChange(toggleItem(tags, tag)),
+        }))}
+      />
       <TextField
         name="circumstances"
         label={t('beneficiary.application.labels.details')}

@@ -1,3 +1,4 @@
+import { formatIncompletePhoneNumber } from 'libphonenumber-js/max';
 import { useTranslation } from 'react-i18next';
 
 import { getTradeIcon } from '../../constants/trades';
@@ -43,7 +44,7 @@ export function ApplicationSummary({ answers }) {
         />
         <ListRow
           icon="call-outline"
-          title={answers.phoneE164 ? isolateText(answers.phoneE164) : t('form.none')}
+          title={isolateText(formatIncompletePhoneNumber(answers.phoneE164) || t('form.none'))}
           caption={t('form.phone')}
         />
       </RowGroup>

@@ -24,9 +24,9 @@ import { SyncBadge } from '../sync/SyncBadge';
  *
  * @param {object} props
  * @param {import('../../utils/enrollments').Enrollment} props.enrollment
- * @param {(enrollmentId: string | null) => void} props.onExpand Must keep its identity.
+ * @param {(enrollmentId: string) => void} props.onToggle Must keep its identity.
  */
-export function EnrollmentCard({ enrollment, program, isExpanded, onExpand }) {
+export function EnrollmentCard({ enrollment, program, isExpanded, onToggle }) {
   const { t } = useTranslation();
   const done = countCompletedMilestones(enrollment, program);
   const total = program.milestones.length;
@@ -45,7 +45,7 @@ export function EnrollmentCard({ enrollment, program, isExpanded, onExpand }) {
         }
         percent={hasProgress ? calculatePercent(done, total) : null}
         isExpanded={isExpanded}
-        onExpand={onExpand}
+        onToggle={onToggle}
       />
       {isRequested(enrollment) && <RequestActions enrollment={enrollment} program={program} />}
       {isExpanded && !isRequested(enrollment) && (
@@ -66,14 +66,14 @@ const EnrollmentHeader = memo(function EnrollmentHeader({
   caption,
   percent,
   isExpanded,
-  onExpand,
+  onToggle,
 }) {
   const { t } = useTranslation();
   return (
     <Touchable
       accessibilityRole="button"
       aria-expanded={isExpanded}
-      onPress={() => onExpand(isExpanded ? null : id)}
+      onPress={() => onToggle(id)}
       style={styles.header}
     >
       <Summary

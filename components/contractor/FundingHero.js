@@ -21,12 +21,6 @@ export function FundingHero({ program }) {
         label={t('contractor.manage.raised')}
         amount={formatMoney(fundedMinor, currency)}
       />
-      <ProgressBar
-        label={t('programs.funding')}
-        percent={calculatePercent(fundedMinor, fundingGoalMinor)}
-        color="accent"
-        trackColor="heroOverlay"
-      />
       <Row isSpread>
         <Text color="onHeroMuted">
           {t('common.ofGoal', { goal: formatMoney(fundingGoalMinor, currency) })}
@@ -36,6 +30,12 @@ export function FundingHero({ program }) {
           <ProgramStatusBadge program={program} />
         </Row>
       </Row>
+      <ProgressBar
+        label={t('programs.funding')}
+        percent={calculatePercent(fundedMinor, fundingGoalMinor)}
+        color="accent"
+        trackColor="heroOverlay"
+      />
       {program.publishedAt ? (
         <StatStrip
           isOnHero

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Field } from './Field';
+import { Field, FieldError } from './Field';
 import { useField } from './useField';
 import { TRADE_ICONS } from '../../constants/trades';
 import { formatTrade } from '../../locales/format';
@@ -9,34 +9,37 @@ import { parseList } from '../../utils/list';
 import { toggleItem } from '../../utils/selection';
 import { Chip, ChipGroup } from '../common/Chips';
 import { Input, InputFrame } from '../common/Input';
+import { OptionGrid } from '../common/OptionGrid';
 
 const isListedTrade = (trade) => TRADE_ICONS.has(trade);
 
-/** One trade: a key of the translated list, or free text. */
-export function TradeField({ name, label, limits: { maxLength } }) {
+/** One trade: a key of the translated list, or free text. `hasCards` shows cards instead of chips. */
+export function TradeField({ name, label, limits: { maxLength }, hasCards }) {
   const { t } = useTranslation();
-  const { value, onChange, registerInput, error } = useField({
+  const { value, onChange, error } = useField({
     name,
     validate: ({ length }) =>
       length > maxLength ? t('form.tooLong', { length, maximum: maxLength }) : undefined,
   });
   const [text, setText] = useState(isListedTrade(value) ? '' : value);
 
-  function selectTrade(trade) {
-    setText('');
+  function changeTrade(trade, newText) {
+    setText(newText);
     onChange(trade);
   }
 
-  function changeText(newText) {
-    setText(newText);
-    onChange(newText);
-  }
-
   return (
-    <Field label={label} error={error}>
-      <TradeChips role="radio" selectedTrades={[value]} onPress={selectTrade} />
-      <OtherTradeInput ref={registerInput} value={text} error={error} onChangeText={changeText} />
-    </Field>
+    <TradePicker
+      label={label}
+      error={error}
+      isEmpty={value.trim() === ''}
+      role="radio"
+      hasCards={hasCards}
+      selectedTrades={[value]}
+      text={text}
+      onSelect={(trade) => changeTrade(trade, '')}
+      onChangeText={(newText) => changeTrade(newText, newText)}
+    />
   );
 }
 
@@ -53,7 +56,7 @@ export function TradeListField({ name, label, limits: { maxItems, maxLength } })
       : undefined;
   }
 
-  const { value, onChange, registerInput, error } = useField({ name, validate: validateTrades });
+  const { value, onChange, error } = useField({ name, validate: validateTrades });
   const [selectedTrades, setSelectedTrades] = useState(value.filter(isListedTrade));
   const [text, setText] = useState(value.filter((trade) => !isListedTrade(trade)).join(', '));
 
@@ -64,45 +67,62 @@ export function TradeListField({ name, label, limits: { maxItems, maxLength } })
   }
 
   return (
-    <Field label={label} hint={text && t('form.listHint')} error={error}>
-      <TradeChips
-        role="checkbox"
-        selectedTrades={selectedTrades}
-        onPress={(trade) => changeTrades(toggleItem(selectedTrades, trade), text)}
-      />
-      <OtherTradeInput
-        ref={registerInput}
-        value={text}
-        error={error}
-        onChangeText={(newText) => changeTrades(selectedTrades, newText)}
-      />
-    </Field>
+    <TradePicker
+      label={label}
+      hint={text && t('form.listHint')}
+      error={error}
+      isEmpty={value.length === 0}
+      role="checkbox"
+      selectedTrades={selectedTrades}
+      text={text}
+      onSelect={(trade) => changeTrades(toggleItem(selectedTrades, trade), text)}
+      onChangeText={(newText) => changeTrades(selectedTrades, newText)}
+    />
   );
 }
 
-function TradeChips({ role, selectedTrades, onPress }) {
-  return (
-    <ChipGroup>
-      {[...TRADE_ICONS].map(([trade, icon]) => (
-        <Chip
-          key={trade}
-          role={role}
-          icon={icon}
-          label={formatTrade(trade)}
-          isSelected={selectedTrades.includes(trade)}
-          onPress={() => onPress(trade)}
-        />
-      ))}
-    </ChipGroup>
-  );
-}
-
-function OtherTradeInput({ error, ...inputProps }) {
+/** The listed trades, and an input for any other. Other props go to Field. */
+function TradePicker({
+  role,
+  hasCards = false,
+  selectedTrades,
+  text,
+  onSelect,
+  onChangeText,
+  error,
+  isEmpty,
+  ...fieldProps
+}) {
   const { t } = useTranslation();
-  const label = t('programs.fields.otherTrade');
+  const inputLabel = t('programs.fields.otherTrade');
+  const options = [...TRADE_ICONS].map(([trade, icon]) => ({
+    role,
+    icon,
+    label: formatTrade(trade),
+    isSelected: selectedTrades.includes(trade),
+    onPress: () => onSelect(trade),
+  }));
+
   return (
-    <InputFrame icon="construct-outline" hasError={Boolean(error)}>
-      <Input label={label} placeholder={label} {...inputProps} />
-    </InputFrame>
+    <Field {...fieldProps} error={isEmpty ? undefined : error}>
+      {error && isEmpty ? <FieldError message={t('programs.fields.tradeRequired')} /> : null}
+      {hasCards ? (
+        <OptionGrid options={options} />
+      ) : (
+        <ChipGroup>
+          {options.map((option) => (
+            <Chip key={option.label} {...option} />
+          ))}
+        </ChipGroup>
+      )}
+      <InputFrame icon="construct-outline">
+        <Input
+          label={inputLabel}
+          placeholder={inputLabel}
+          value={text}
+          onChangeText={onChangeText}
+        />
+      </InputFrame>
+    </Field>
   );
 }

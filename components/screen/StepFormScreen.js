@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { FormScreen } from './FormScreen';
+import { spacing } from '../../theme/tokens';
 import { IconTile } from '../common/IconTile';
 import { Column, Row } from '../common/Layout';
 import { ProgressBar } from '../common/ProgressBar';
@@ -46,7 +48,7 @@ export function StepFormScreen({ form, steps, submitLabel, onSubmit, ...screenPr
       {...screenProps}
     >
       <ProgressBar label={stepLabel} percent={Math.round((100 * (stepIndex + 1)) / steps.length)} />
-      <Row>
+      <Row style={styles.heading}>
         <IconTile icon={icon} tone="accent" size={56} />
         <Column isFlexible>
           <Text role="heading" variant="screenTitle">
@@ -58,3 +60,7 @@ export function StepFormScreen({ form, steps, submitLabel, onSubmit, ...screenPr
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { marginVertical: spacing.sm },
+});

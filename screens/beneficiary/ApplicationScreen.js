@@ -78,7 +78,7 @@ export function ApplicationScreen({ navigation, route }) {
     {
       icon: 'construct-outline',
       title: t('beneficiary.application.questions.desiredTrade'),
-      content: <TradeField name="desiredTrade" limits={APPLICATION_LIMITS.desiredTrade} />,
+      content: <TradeField name="desiredTrade" limits={APPLICATION_LIMITS.desiredTrade} hasCards />,
     },
     {
       icon: 'call-outline',

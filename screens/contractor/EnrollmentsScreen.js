@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -18,6 +18,7 @@ import { joinCaption } from '../../locales/format';
 import { retrySync } from '../../store/outbox';
 import { isEnded, isGraduate, isRequested, isSeated } from '../../utils/enrollments';
 import { isProgramActive } from '../../utils/programs';
+import { toggleItem } from '../../utils/selection';
 
 /** The filters, in list order. Completing a milestone never moves a row to another group. */
 const GROUP_PREDICATES = {
@@ -35,7 +36,8 @@ export function EnrollmentsScreen({ route }) {
   const enrollments = useRoster(programId);
   const { query, setQuery, matches } = useSearch(enrollments, formatTraineeName);
   const [filter, setFilter] = useState('all');
-  const [expandedId, setExpandedId] = useState(null);
+  // Several rows can be open: collapsing an earlier one would scroll the tapped row out of view.
+  const [expandedIds, toggleExpandedId] = useReducer(toggleItem, []);
   if (!program) {
     return <MissingRecordScreen title={t('contractor.enrollments.title')} />;
   }
@@ -96,8 +98,8 @@ export function EnrollmentsScreen({ route }) {
         <EnrollmentCard
           enrollment={enrollment}
           program={program}
-          isExpanded={enrollment.id === expandedId}
-          onExpand={setExpandedId}
+          isExpanded={expandedIds.includes(enrollment.id)}
+          onToggle={toggleExpandedId}
         />
       )}
       listHeader={enrollments.length > 0 && filters}
