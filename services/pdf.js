@@ -1,6 +1,8 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+
+import { getDownloadDirectory } from './download';
 
 const A4_POINTS = { width: 595, height: 842 };
 /** Android takes its margins from the document's `@page` rule instead. */
@@ -15,7 +17,10 @@ export async function sharePdf({ html, fileName, title }) {
     // Android's WebView would otherwise apply the system font scale to the page.
     textZoom: 100,
   });
-  const namedFile = new File(Paths.cache, fileName);
+  // The receiving app may read the file after the sheet closes. Signing out deletes the directory.
+  const directory = getDownloadDirectory();
+  directory.create({ idempotent: true });
+  const namedFile = new File(directory, fileName);
   await new File(uri).move(namedFile, { overwrite: true });
   await shareAsync(namedFile.uri, {
     mimeType: 'application/pdf',

@@ -2,6 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import { deleteDownloads } from './download';
 import { sharePdf } from './pdf';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
@@ -33,6 +34,16 @@ test('overwrites an earlier file of the same name', async () => {
   await shareStatement('second');
 
   await expect(new File(shareAsync.mock.lastCall[0]).text()).resolves.toBe('second');
+});
+
+test('keeps the file until deleteDownloads', async () => {
+  await shareStatement('first');
+  const sharedFile = new File(shareAsync.mock.lastCall[0]);
+  expect(sharedFile.exists).toBe(true);
+
+  deleteDownloads();
+
+  expect(sharedFile.exists).toBe(false);
 });
 
 test('shares nothing if printing fails', async () => {
