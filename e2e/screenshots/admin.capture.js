@@ -95,7 +95,7 @@ adminTest('programs', async ({ app, captureScreen }) => {
   await app.goBack();
   await app.pressButton(t('admin.programs.close.label'));
   await captureScreen('program-close');
-  await app.pressSheetButton(t('common.cancel'));
+  await app.pressSheetButton(t('common.goBack'));
   await app.pressText(t('accounting.disbursements.title'));
   await captureScreen('program-payments');
   await app.pressButton(t('accounting.disbursements.record'));
