@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { createOpenProgram, createRequests } from './support/trainingData';
-import { advanceSteps, confirmAction, openProgram } from './support/trainingSteps';
+import { advanceSteps, confirmAction, openProgram, pickDate } from './support/trainingSteps';
 
 const MILESTONE_TITLES = ['Wedging', 'Throwing', 'Glazing'];
 
@@ -99,6 +99,31 @@ test('dragging a milestone reorders the program', async ({ app, page, server }) 
   await expect
     .poll(() => queryProgram(server, program).milestones.map(({ title }) => title))
     .toEqual(['Throwing', 'Glazing', 'Wedging']);
+});
+
+test('Run again saves a copy of a closed program as a new draft', async ({ app, server }) => {
+  const { contractor, program } = await createClass(server, [], { seats: 2 });
+  await contractor.sendOp('program.close', { id: program.id });
+  await app.launchAs('Farid');
+  await app.pressText(program.title);
+
+  await app.pressButton('Run again');
+  await advanceSteps(app);
+  await pickDate(app, 'Start date', '2031-02-01');
+  await pickDate(app, 'End date', '2031-04-30');
+  await advanceSteps(app, 2);
+  await app.pressButton('Save draft');
+  await expect(app.getByRole('button', 'Publish')).toBeEnabled();
+  await app.waitUntilSynced();
+
+  expect(
+    server.queryDatabase(
+      `SELECT status, funding_goal_minor FROM programs WHERE title = '${program.title}' ORDER BY start_date`,
+    ),
+  ).toEqual([
+    { status: 'closed', funding_goal_minor: 1000_00 },
+    { status: 'draft', funding_goal_minor: 1000_00 },
+  ]);
 });
 
 test('520 milestones completed offline all reach the server', async ({ app, server }) => {

@@ -27,6 +27,10 @@ test('contractor with a class', async ({ app, captureScreen }) => {
   await app.pressText('Asabe Umar');
   await captureScreen('contractor-class-roster');
   await app.goBack();
+  await app.setOffline(true);
+  await app.pressText('Mounting and wiring');
+  await captureScreen('contractor-enrollments-offline');
+  await app.setOffline(false);
   await app.goBack();
   await app.pressButton(`${t('common.seeAll')}: ${t('programs.yourPrograms')}`);
   await captureScreen('contractor-programs');

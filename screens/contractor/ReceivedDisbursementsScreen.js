@@ -10,7 +10,7 @@ import { StatStrip } from '../../components/common/StatStrip';
 import { ListScreen } from '../../components/screen/ListScreen';
 import { MissingRecordScreen } from '../../components/screen/MissingRecordScreen';
 import { useRecord } from '../../hooks/useRecord';
-import { formatDate, formatMoney, joinCaption } from '../../locales/format';
+import { formatDate, formatMoney } from '../../locales/format';
 import { isolateText } from '../../locales/i18n';
 import { retrySync } from '../../store/outbox';
 import { selectProgramDisbursements } from '../../store/selectors/contractor';
@@ -75,12 +75,13 @@ export function ReceivedDisbursementsScreen({ route }) {
 function DisbursementRow({ disbursement }) {
   const { t } = useTranslation();
   const { icon, tone } = APPEARANCES[disbursement.status];
+  const notes = [disbursement.note, disbursement.reversalNote].filter(Boolean);
   return (
     <ListRow
       icon={icon}
       tone={tone}
       title={formatDate(disbursement.date)}
-      caption={joinCaption(disbursement.note, disbursement.reversalNote)}
+      caption={notes.map(isolateText).join('\n')}
       value={formatMoney(disbursement.amountMinor, disbursement.currency)}
       badge={
         <Badge tone={tone} label={t(`contractor.disbursements.statuses.${disbursement.status}`)} />
