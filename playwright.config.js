@@ -26,6 +26,7 @@ module.exports = defineConfig({
   webServer: { command: `expo serve dev/preview/dist --port ${previewPort}`, port: previewPort },
   projects: [
     { name: 'e2e', testMatch: '*.spec.js' },
+    { name: 'benchmark', testMatch: '*.benchmark.js' },
     { name: 'screenshots', testMatch: '*.capture.js' },
   ],
 });
