@@ -17,7 +17,6 @@ export async function sharePdf({ html, fileName, title }) {
     // Android's WebView would otherwise apply the system font scale to the page.
     textZoom: 100,
   });
-  // The receiving app may read the file after the sheet closes. Signing out deletes the directory.
   const directory = getDownloadDirectory();
   directory.create({ idempotent: true });
   const namedFile = new File(directory, fileName);

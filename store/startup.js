@@ -14,6 +14,7 @@ export const startApp = createAsyncThunk(
     const { language, onboardingDone } = selectPreferences(getState());
     await services.applyLayoutDirection(getDirection(language));
 
+    services.deleteDownloads();
     if (!onboardingDone) {
       // The iOS keychain survives a reinstall.
       await services.sessionStorage.clear();

@@ -21,6 +21,7 @@ test("sign-out erases the reviewer's data from the store", async () => {
 
 test('sign-out deletes an export that remained on the phone', async () => {
   const { services, store } = await startSignedInStore();
+  services.deleteDownloads.mockClear();
 
   await store.dispatch(signOut());
 

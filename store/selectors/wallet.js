@@ -15,7 +15,7 @@ import { sortNewestFirst } from '../../utils/sort';
  */
 
 export const selectDeposits = createListSelector('deposits');
-export const selectAllocations = createListSelector('allocations');
+const selectAllocations = createListSelector('allocations');
 
 export const selectBankAccounts = createSelector([createListSelector('bankAccounts')], (accounts) =>
   sortNewestFirst(accounts),
