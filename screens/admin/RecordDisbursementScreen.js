@@ -59,32 +59,36 @@ export function RecordDisbursementScreen({ navigation, route }) {
       disabledReason={disabledReason}
       onSubmit={saveDisbursement}
     >
-      {form.isOutcomeUnknown && (
-        <Notice tone="danger" message={t('accounting.disbursements.unconfirmed')} />
+      {form.isOutcomeUnknown ? (
+        // An edit would get a new clientId, and so could record the payment twice.
+        <Notice tone="danger" title={amount} message={t('accounting.disbursements.unconfirmed')} />
+      ) : (
+        <>
+          <UnreceivedNotice funding={funding} currency={currency} />
+          <AmountCard
+            name="amount"
+            label={t('form.amount')}
+            currency={currency}
+            maximumMinor={undisbursedMinor}
+          />
+          <Button
+            label={t('wallet.allocation.useLargest', {
+              amount: formatMoney(undisbursedMinor, currency),
+            })}
+            variant="tinted"
+            onPress={fillMaximumAmount}
+          />
+          <DateField name="date" label={t('form.date')} maximumDate={getTodayString()} />
+          <TextField
+            name="note"
+            label={t('form.note')}
+            icon="create-outline"
+            limits={fieldLimits['disbursement.create'].note}
+            isOptional
+          />
+          <Notice message={t('accounting.disbursements.recordOnly')} />
+        </>
       )}
-      <UnreceivedNotice funding={funding} currency={currency} />
-      <AmountCard
-        name="amount"
-        label={t('form.amount')}
-        currency={currency}
-        maximumMinor={undisbursedMinor}
-      />
-      <Button
-        label={t('wallet.allocation.useLargest', {
-          amount: formatMoney(undisbursedMinor, currency),
-        })}
-        variant="tinted"
-        onPress={fillMaximumAmount}
-      />
-      <DateField name="date" label={t('form.date')} maximumDate={getTodayString()} />
-      <TextField
-        name="note"
-        label={t('form.note')}
-        icon="create-outline"
-        limits={fieldLimits['disbursement.create'].note}
-        isOptional
-      />
-      <Notice message={t('accounting.disbursements.recordOnly')} />
     </FormScreen>
   );
 }

@@ -183,6 +183,7 @@ describe('Program', () => {
     await enterPayment('100');
     await pressButton('Record $100.00');
     expect(screen.getByText(/^This payment may already be saved/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Amount')).toBeNull();
 
     await pressButton('Record $100.00');
 
