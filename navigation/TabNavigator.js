@@ -30,6 +30,7 @@ export function TabNavigator() {
         headerShown: false,
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textMuted,
+        tabBarItemStyle: styles.item,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
@@ -86,5 +87,7 @@ function buildOptions(title, icon) {
 }
 
 const styles = StyleSheet.create({
-  label: { fontSize: 11, lineHeight: 17, fontWeight: '600' },
+  // Sized by its label, so that six tabs fit in 320 points.
+  item: { flex: 0, flexGrow: 1, flexShrink: 1, flexBasis: 'auto', minWidth: 44 },
+  label: { marginHorizontal: -3, maxWidth: 80, fontSize: 11, lineHeight: 17, fontWeight: '600' },
 });

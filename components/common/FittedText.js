@@ -3,13 +3,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from './Text';
 import { typography } from '../../theme/tokens';
+import { normalizeDigits } from '../../utils/digits';
 
 /** The mean width of a bold digit or separator, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.6;
 
 /** Returns the largest font size, up to maxFontSize, at which text fits in width. */
 export function calculateFittedFontSize(text, width, maxFontSize) {
-  return Math.min(maxFontSize, width / (text.length * CHARACTER_WIDTH_RATIO));
+  const visibleLength = normalizeDigits(text).length;
+  return Math.min(maxFontSize, width / (visibleLength * CHARACTER_WIDTH_RATIO));
 }
 
 /**

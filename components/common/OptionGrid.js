@@ -10,8 +10,9 @@ const MAX_COMPACT_FONT_SCALE = 1.3;
  *
  * @param {{options: Parameters<typeof OptionCard>[0][]}} props
  */
-export function OptionGrid({ options }) {
-  const isCompact = useWindowDimensions().fontScale <= MAX_COMPACT_FONT_SCALE;
+export function OptionGrid({ options, isSingleColumn = false }) {
+  const { fontScale } = useWindowDimensions();
+  const isCompact = !isSingleColumn && fontScale <= MAX_COMPACT_FONT_SCALE;
   const cards = options.map((option) => (
     <OptionCard key={option.label} {...option} isCompact={isCompact} />
   ));

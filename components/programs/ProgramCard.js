@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -17,13 +18,22 @@ import { Text } from '../common/Text';
 
 /** @param {import('./ProgramSummary').ProgramProps & {onPress?: () => void}} props */
 export function ProgramCard({ program, onPress }) {
+  return (
+    <Card onPress={onPress}>
+      <ProgramCardContent program={program} />
+    </Card>
+  );
+}
+
+/** Memoized, because a searchable list renders on every keystroke. */
+const ProgramCardContent = memo(function ProgramCardContent({ program }) {
   const { t } = useTranslation();
   const freeSeatCount = program.seats - program.occupiedSeatCount;
   const seatsLabel =
     freeSeatCount > 0 ? t('programs.seatsLeft', { count: freeSeatCount }) : t('programs.full');
 
   return (
-    <Card onPress={onPress}>
+    <>
       <Hero style={styles.banner}>
         <IconTile icon={getTradeIcon(program.trade)} tone="accent" size={52} />
         <Row isSpread style={styles.bannerTexts}>
@@ -46,9 +56,9 @@ export function ProgramCard({ program, onPress }) {
         />
       </Column>
       <ProgramFunding program={program} />
-    </Card>
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   banner: {

@@ -4,11 +4,14 @@ import { once } from 'node:events';
 import path from 'node:path';
 
 import { expect } from '@playwright/test';
-import getPort from 'get-port';
+import getPort, { makeRange } from 'get-port';
 
 export const SERVER_BINARY = path.resolve('server/dist/dev');
 
 const STARTUP_TIMEOUT_MS = 60_000;
+/** Below the ephemeral range, where any connection could take a port before the server binds it. */
+const FIRST_PORT = 20_000;
+const PORTS_PER_WORKER = 100;
 
 /**
  * Starts the dev server on a new, seeded database.
@@ -16,7 +19,8 @@ const STARTUP_TIMEOUT_MS = 60_000;
  * @param {Record<string, string>} [postgresEnvironment] PG* variables that select another cluster.
  */
 export async function startDevServer(postgresEnvironment) {
-  const port = await getPort();
+  const firstPort = FIRST_PORT + Number(process.env.TEST_PARALLEL_INDEX) * PORTS_PER_WORKER;
+  const port = await getPort({ port: makeRange(firstPort, firstPort + PORTS_PER_WORKER - 1) });
   const url = `http://localhost:${port}`;
   const databaseName = `hirfa_e2e_${randomUUID().replaceAll('-', '')}`;
   const env = {
