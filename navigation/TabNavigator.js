@@ -17,6 +17,7 @@ import { useTheme } from '../theme/useTheme';
 const Tab = createBottomTabNavigator();
 
 const TAB_BAR_HEIGHT = 60;
+const MIN_TAB_WEIGHT = 7;
 
 export function TabNavigator() {
   const { t } = useTranslation();
@@ -30,7 +31,6 @@ export function TabNavigator() {
         headerShown: false,
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textMuted,
-        tabBarItemStyle: styles.item,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
@@ -76,6 +76,8 @@ function buildOptions(title, icon) {
   return {
     title,
     tabBarAccessibilityLabel: title,
+    // A longer label gets a wider tab, so that six fit in 320 points.
+    tabBarItemStyle: { flex: Math.max(title.length, MIN_TAB_WEIGHT) },
     tabBarIcon: ({ focused }) => (
       <Icon
         name={focused ? icon : `${icon}-outline`}
@@ -87,7 +89,5 @@ function buildOptions(title, icon) {
 }
 
 const styles = StyleSheet.create({
-  // Sized by its label, so that six tabs fit in 320 points.
-  item: { flex: 0, flexGrow: 1, flexShrink: 1, flexBasis: 'auto', minWidth: 44 },
   label: { marginHorizontal: -3, maxWidth: 80, fontSize: 11, lineHeight: 17, fontWeight: '600' },
 });

@@ -29,7 +29,7 @@ export function SectionHeader({ title, actionLabel, onAction }) {
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.touchTarget, marginTop: -spacing.xs, marginBottom: -spacing.md },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

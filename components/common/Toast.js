@@ -38,7 +38,7 @@ export function ToastHost() {
 function ToastBody({ icon, tone, message }) {
   const styles = useStyles();
   return message ? (
-    <Row style={styles.toast}>
+    <Row style={[styles.toast, styles[tone]]}>
       <IconTile icon={icon} tone={tone} size={32} isRound />
       <Text variant="title" style={styles.message}>
         {message}
@@ -54,10 +54,11 @@ const useStyles = createStyles((colors) => ({
     padding: spacing.md,
     borderRadius: radius.card,
     borderWidth: 1,
-    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: `0 8px 20px -12px ${colors.scrim}`,
     pointerEvents: 'none',
   },
+  success: { borderColor: colors.success },
+  danger: { borderColor: colors.danger },
   message: { flex: 1 },
 }));

@@ -75,7 +75,7 @@ export function ContractorReviewScreen({ navigation, route }) {
         </Column>
       </Hero>
       <DecisionDetails decidedAt={contractor.decidedAt} reviewNote={contractor.reviewNote} />
-      <Card title={t('programs.about')}>
+      <Card title={t('contractor.description')}>
         {contractor.description ? (
           <Text color="textMuted">{isolateText(contractor.description)}</Text>
         ) : null}

@@ -44,7 +44,7 @@ export function ProjectReviewScreen({ navigation, route }) {
       />
       <DecisionDetails decidedAt={project.decidedAt} reviewNote={project.reviewNote} />
       {project.description ? (
-        <Card title={t('programs.about')}>
+        <Card title={t('admin.projects.description')}>
           <Text color="textMuted">{isolateText(project.description)}</Text>
         </Card>
       ) : null}

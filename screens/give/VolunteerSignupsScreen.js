@@ -1,3 +1,4 @@
+import { formatIncompletePhoneNumber } from 'libphonenumber-js/max';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -66,7 +67,10 @@ function SignupCard({ signup }) {
       />
       <Column gap="xs">
         <IconCaption icon="time-outline" text={isolateText(signup.availability)} />
-        <IconCaption icon="call-outline" text={isolateText(signup.phoneE164)} />
+        <IconCaption
+          icon="call-outline"
+          text={isolateText(formatIncompletePhoneNumber(signup.phoneE164))}
+        />
       </Column>
       {signup.skills.length > 0 && <BadgeList labels={signup.skills} />}
     </Card>
