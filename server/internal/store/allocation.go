@@ -7,8 +7,11 @@ import (
 )
 
 // createAllocationQuery makes the four writes of the busiest op in one round trip. Each reads from
-// the previous one, which fixes their order: the program's row, on which every funder waits until
-// the transaction commits, is locked last.
+// the previous one, which fixes their order: the program, on which every funder waits until the
+// transaction commits, is locked last.
+//
+// No rule depends on the program's advisory lock. It queues the funders, so that a commit wakes one
+// of them. A row lock alone wakes them all, which costs a quarter of the throughput.
 const createAllocationQuery = `
 	WITH debited AS (
 		@debit RETURNING user_id, currency
@@ -19,14 +22,11 @@ const createAllocationQuery = `
 	), audited AS (
 		INSERT INTO audit_entries (id, actor_id, owner_id, entity, entity_id, action, amount_minor, currency, at)
 		SELECT @auditID, user_id, user_id, 'allocation', id, 'create', amount_minor, currency, created_at FROM inserted
-		RETURNING actor_id, amount_minor, currency
-	), funded AS (
-		UPDATE programs SET funded_minor = funded_minor + amount_minor FROM audited
-		WHERE programs.id = @program AND contractor_user_id <> actor_id AND status = 'open'
-		AND programs.currency = audited.currency AND amount_minor <= funding_goal_minor - funded_minor
-		RETURNING programs.id
+		RETURNING actor_id, amount_minor, currency, pg_advisory_xact_lock(2, uuid_hash(@program))
 	)
-	SELECT EXISTS (SELECT FROM debited), EXISTS (SELECT FROM funded)`
+	UPDATE programs SET funded_minor = funded_minor + amount_minor FROM audited
+	WHERE programs.id = @program AND contractor_user_id <> actor_id AND status = 'open'
+	AND programs.currency = audited.currency AND amount_minor <= funding_goal_minor - funded_minor`
 
 // createAllocation writes first, and checks the rules only to name the one that stopped a write.
 func (tx *transaction) createAllocation(payload domain.AllocationCreatePayload) (*domain.Allocation, error) {
@@ -44,24 +44,23 @@ func (tx *transaction) createAllocation(payload domain.AllocationCreatePayload) 
 		CreatedAt:   tx.now,
 	}
 
-	var isDebited, isFunded bool
-	err := tx.db.Raw(createAllocationQuery, map[string]any{
+	result := tx.db.Exec(createAllocationQuery, map[string]any{
 		"debit":   buildDebit(allocation.UserID, allocation.Currency, allocation.AmountMinor),
 		"id":      allocation.ID,
 		"program": allocation.ProgramID,
 		"amount":  allocation.AmountMinor,
 		"now":     allocation.CreatedAt,
 		"auditID": newAuditEntryID(),
-	}).Row().Scan(&isDebited, &isFunded)
-	if err != nil || isFunded {
-		return allocation, err
+	})
+	if result.Error != nil || result.RowsAffected == 1 {
+		return allocation, result.Error
 	}
-	return allocation, tx.retryFunding(allocation, isDebited)
+	return allocation, tx.retryFunding(allocation)
 }
 
 // retryFunding locks the program and returns the violated rule. If none is, a concurrent op has
 // just made room, and it funds the program.
-func (tx *transaction) retryFunding(allocation *domain.Allocation, isDebited bool) error {
+func (tx *transaction) retryFunding(allocation *domain.Allocation) error {
 	program, err := lockRecord[domain.Program](tx, allocation.ProgramID)
 	if err != nil {
 		return err
@@ -73,10 +72,18 @@ func (tx *transaction) retryFunding(allocation *domain.Allocation, isDebited boo
 	); err != nil {
 		return err
 	}
-	if isDebited {
-		return tx.changeFunding(program, allocation.AmountMinor)
+	if err := tx.checkDebited(allocation); err != nil {
+		return err
 	}
+	return tx.changeFunding(program, allocation.AmountMinor)
+}
 
+// checkDebited relies on createAllocationQuery, which inserts allocation only after its debit.
+func (tx *transaction) checkDebited(allocation *domain.Allocation) error {
+	_, err := findRecord[domain.Allocation](tx.db, allocation.ID)
+	if domain.GetErrorCode(err) != domain.ErrorCodeNotFound {
+		return err
+	}
 	balanceMinor, err := tx.getBalance(allocation.UserID, allocation.Currency)
 	if err != nil {
 		return err
