@@ -22,9 +22,6 @@ import (
 // SessionSecret signs the session tokens of every test server.
 const SessionSecret = "test-session-secret"
 
-// poolSize keeps parallel tests within PostgreSQL's default of 100 connections.
-const poolSize = 8
-
 // Server is one test's server.
 type Server struct {
 	HTTP        *httptest.Server
@@ -54,7 +51,6 @@ func StartOnDatabase(t testing.TB, databaseURL string, overrides ...func(*api.De
 	server.Store, err = store.Open(databaseURL, server.Clock.Now)
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, server.Store.Close()) })
-	server.Store.SetPoolSize(poolSize)
 	server.DB, err = sql.Open("pgx", databaseURL)
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, server.DB.Close()) })

@@ -16,10 +16,7 @@ import (
 	"gorm.io/gorm/logger"
 )
 
-const (
-	statementTimeout = "10s"
-	minPoolSize      = 16
-)
+const statementTimeout = "10s"
 
 // Store is the database. It is safe for concurrent use.
 type Store struct {
@@ -39,6 +36,10 @@ func Open(databaseURL string, getTime func() time.Time) (*Store, error) {
 	connectionConfig.RuntimeParams["timezone"] = "UTC"
 
 	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerCodecs))
+	connectionCount := max(8, 2*runtime.GOMAXPROCS(0))
+	pool.SetMaxOpenConns(connectionCount)
+	pool.SetMaxIdleConns(connectionCount)
+
 	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		// The default logger prints bound values, which are personal data.
 		Logger:                 logger.Discard,
@@ -49,15 +50,7 @@ func Open(databaseURL string, getTime func() time.Time) (*Store, error) {
 	if err != nil {
 		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
 	}
-	store := &Store{db: db, pool: pool, exportSemaphore: make(chan struct{}, maxConcurrentExports)}
-	store.SetPoolSize(max(minPoolSize, 2*runtime.GOMAXPROCS(0)))
-	return store, nil
-}
-
-// SetPoolSize limits the open connections. All may stay idle, since reopening one is costly.
-func (s *Store) SetPoolSize(connectionCount int) {
-	s.pool.SetMaxOpenConns(connectionCount)
-	s.pool.SetMaxIdleConns(connectionCount)
+	return &Store{db: db, pool: pool, exportSemaphore: make(chan struct{}, maxConcurrentExports)}, nil
 }
 
 func registerCodecs(_ context.Context, connection *pgx.Conn) error {
