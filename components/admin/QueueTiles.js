@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { QUEUES } from './queues';
+import { useIsTextEnlarged } from '../../hooks/useIsTextEnlarged';
 import { formatNumber } from '../../locales/format';
 import { isolateText } from '../../locales/i18n';
 import { radius, spacing } from '../../theme/tokens';
@@ -13,7 +13,6 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
 const MAX_EXACT_COUNT = 99;
-const MAX_GRID_FONT_SCALE = 1.3;
 
 function formatCount(count) {
   return count > MAX_EXACT_COUNT
@@ -26,8 +25,7 @@ export function QueueTiles({ counts }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = fontScale <= MAX_GRID_FONT_SCALE ? '40%' : '100%';
+  const flexBasis = useIsTextEnlarged() ? '100%' : '40%';
 
   return (
     <Row gap="sm" isWrapping>

@@ -5,11 +5,12 @@ import { IconTile } from './IconTile';
 import { Column, Row } from './Layout';
 import { Caption, Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsTextEnlarged } from '../../hooks/useIsTextEnlarged';
 import { spacing } from '../../theme/tokens';
 
 /**
  * An icon, a title with its caption, and a value. The value and badges move under the title when
- * both do not fit on one line.
+ * both do not fit on one line. Enlarged text also takes the icon's width.
  *
  * @param {object} props
  * @param {import('react').ReactNode} [props.leading] Replaces the icon tile.
@@ -17,11 +18,12 @@ import { spacing } from '../../theme/tokens';
  * @param {import('react').ReactNode} [props.trailing] Shown at the end.
  */
 export function Summary({ icon, tone, leading, title, caption, value, badge, trailing }) {
+  const isTextEnlarged = useIsTextEnlarged();
   return (
     <Row>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && !isTextEnlarged && <IconTile icon={icon} tone={tone} />)}
       <Row gap="sm" isSpread style={styles.content}>
-        <Column style={styles.texts}>
+        <Column style={[styles.texts, isTextEnlarged && styles.fullWidth]}>
           <Text variant="title">{title}</Text>
           {caption ? <Caption>{caption}</Caption> : null}
         </Column>
@@ -79,5 +81,6 @@ const styles = StyleSheet.create({
   row: { justifyContent: 'center', minHeight: 52, paddingVertical: spacing.md },
   content: { flex: 1, rowGap: 2 },
   texts: { flexGrow: 1, flexBasis: '50%' },
+  fullWidth: { flexBasis: '100%' },
   values: { gap: 2, marginStart: 'auto', maxWidth: '100%', alignItems: 'flex-end' },
 });

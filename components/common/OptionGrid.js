@@ -1,9 +1,6 @@
-import { useWindowDimensions } from 'react-native';
-
 import { Column, Row } from './Layout';
 import { OptionCard } from './OptionCard';
-
-const MAX_COMPACT_FONT_SCALE = 1.3;
+import { useIsTextEnlarged } from '../../hooks/useIsTextEnlarged';
 
 /**
  * Shows option cards two to a line, or one to a line when the text is enlarged.
@@ -11,8 +8,7 @@ const MAX_COMPACT_FONT_SCALE = 1.3;
  * @param {{options: Parameters<typeof OptionCard>[0][]}} props
  */
 export function OptionGrid({ options, isSingleColumn = false }) {
-  const { fontScale } = useWindowDimensions();
-  const isCompact = !isSingleColumn && fontScale <= MAX_COMPACT_FONT_SCALE;
+  const isCompact = !useIsTextEnlarged() && !isSingleColumn;
   const cards = options.map((option) => (
     <OptionCard key={option.label} {...option} isCompact={isCompact} />
   ));

@@ -1,18 +1,15 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FittedText } from './FittedText';
 import { Caption } from './Text';
+import { useIsTextEnlarged } from '../../hooks/useIsTextEnlarged';
 import { radius, spacing } from '../../theme/tokens';
 import { createStyles } from '../../theme/useTheme';
-
-/** Below this width per figure, at the default font scale, the figures are stacked. */
-const MIN_COLUMN_WIDTH = 90;
 
 /** @param {{stats: {label: string, value: string}[], isOnHero?: boolean}} props */
 export function StatStrip({ stats, isOnHero = false }) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isHorizontal = width / fontScale / stats.length >= MIN_COLUMN_WIDTH;
+  const isHorizontal = !useIsTextEnlarged();
   return (
     <View
       style={[styles.strip, isHorizontal && styles.horizontalStrip, isOnHero && styles.heroStrip]}

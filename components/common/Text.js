@@ -4,6 +4,9 @@ import { getDirection } from '../../locales/i18n';
 import { typography } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
+/** Headings start large and grow less, as the system's own do, so that their words do not break. */
+const MAX_FONT_SCALES = { section: 1.7, screenTitle: 1.4, headline: 1.4 };
+
 /**
  * @param {object} props
  * @param {keyof typography} [props.variant]
@@ -18,7 +21,7 @@ export function Text({ variant = 'body', color = 'text', isCentered = false, sty
   };
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[typography[variant], themedStyle, style]}
       {...props}
     />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AdminListScreen } from '../../components/admin/AdminListScreen';
 import { ContactSummary, formatContactName } from '../../components/admin/Contact';
@@ -55,8 +56,8 @@ function DonationCard({ item: { donation, projectTitle, user }, onVoid }) {
         caption={joinCaption(t(`give.methods.${donation.method}`), formatShortDate(donation.date))}
         value={formatMoney(donation.amountMinor, donation.currency)}
       />
-      <Row>
-        <Column gap="xs" isFlexible>
+      <Row isSpread>
+        <Column gap="xs" style={styles.captions}>
           <IconCaption icon="heart-outline" text={isolateText(projectTitle)} />
           {donation.note ? (
             <IconCaption icon="create-outline" text={isolateText(donation.note)} />
@@ -100,3 +101,7 @@ function VoidSheet({ item: { donation, projectTitle, user }, onClose }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  captions: { maxWidth: '100%' },
+});

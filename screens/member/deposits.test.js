@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { buildFailure } from '../../dev/testing/inMemoryServer';
 import {
@@ -95,6 +96,26 @@ describe('Record deposit', () => {
         note: 'Eid gift',
       },
     ]);
+  });
+
+  test('sends the date picked in the native picker', async () => {
+    const { committedOps } = await renderSignedInApp();
+    await pressButton('Record deposit');
+    await fillField('Amount', '500');
+
+    await pressButton('Date');
+    fireEvent(
+      screen.UNSAFE_getByType('DateTimePicker'),
+      'valueChange',
+      {},
+      new Date(2026, 11, 31, 23, 30),
+    );
+    if (Platform.OS === 'ios') {
+      await pressButton('Done');
+    }
+    await pressButton('Record $500.00');
+
+    expect(committedOps[0].payload.date).toBe('2026-12-31');
   });
 
   test('makes one deposit from a double tap', async () => {
