@@ -1,6 +1,10 @@
 import { createAsyncThunk } from '@reduxjs/toolkit';
 
-import { readAccountSettings } from './accountSettingsSlice';
+import {
+  readAccountSettings,
+  saveAccountSettings,
+  selectAccountSettings,
+} from './accountSettingsSlice';
 import { EMPTY_CACHE } from './cacheSlice';
 import { createSession, deleteCurrentUser } from '../api/authApi';
 import { clearCache, readCache } from './persistence/cacheStorage';
@@ -48,19 +52,22 @@ export const signIn =
 
 /** Drops the requests in flight, the reminders and the cache. The outbox stays for the next sign-in. */
 export const signOut =
-  ({ isExpired = false } = {}) =>
+  ({ isExpired = false, isDeleted = false } = {}) =>
   (dispatch, getState, { apiClient, services, storageMutex, syncLoop }) =>
     storageMutex.runExclusive(async () => {
       const userId = selectUserId(getState());
       if (!userId) {
         return;
       }
+      // After a deletion whose response was lost, a 401 is its confirmation.
+      const shouldErase =
+        isDeleted || (isExpired && selectAccountSettings(getState()).isDeletionUnconfirmed);
       await services.sessionStorage.clear();
       apiClient.cancelRequests();
       syncLoop.cancelBackoff();
-      dispatch(sessionEnded({ isExpired }));
+      dispatch(sessionEnded({ isExpired: isExpired && !shouldErase }));
       dispatch(rescheduleZakatReminders());
-      await clearCache(userId);
+      await (shouldErase ? removeKeys(getAccountKey(userId)) : clearCache(userId));
       services.deleteDownloads();
       await dispatch(savePreferences({ onboardingRole: null }));
     });
@@ -69,8 +76,13 @@ export const signOut =
 export const deleteAccount =
   () =>
   async (dispatch, getState, { apiClient }) => {
-    const userId = selectUserId(getState());
-    await deleteCurrentUser(apiClient);
-    await dispatch(signOut());
-    await removeKeys(getAccountKey(userId));
+    try {
+      await deleteCurrentUser(apiClient);
+    } catch (error) {
+      if (error.code !== 'unauthorized') {
+        await dispatch(saveAccountSettings({ isDeletionUnconfirmed: true }));
+      }
+      throw error;
+    }
+    await dispatch(signOut({ isDeleted: true }));
   };

@@ -106,3 +106,31 @@ test('deleting the account removes its session, cache and outbox', async () => {
   expect(await services.sessionStorage.read()).toBeNull();
   expect(await listStorageKeys('account:')).toEqual([]);
 });
+
+describe('after a deletion request with no response', () => {
+  beforeEach(async () => {
+    await saveDeposit(store);
+    server.scriptRouteOnce('DELETE /me', () => undefined);
+    await expect(store.dispatch(deleteAccount())).rejects.toMatchObject({ code: 'offline' });
+  });
+
+  async function syncWithInvalidToken() {
+    server.scriptRouteOnce('GET /sync', () => buildFailure(401, 'unauthorized'));
+    await store.dispatch(syncNow());
+    await jest.advanceTimersByTimeAsync(0);
+  }
+
+  test("a 401 removes the account's data", async () => {
+    await syncWithInvalidToken();
+
+    expect(await listStorageKeys('account:')).toEqual([]);
+  });
+
+  test('a 401 that follows a successful sync keeps the outbox', async () => {
+    await store.dispatch(syncNow());
+
+    await syncWithInvalidToken();
+
+    expect(await listStorageKeys(':outbox')).toHaveLength(1);
+  });
+});

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { saveAccountSettings, selectAccountSettings } from '../accountSettingsSlice';
 import { isExhausted } from '../outboxSlice';
 import { selectIsOnline, syncFinished } from '../syncSlice';
 import { pullChanges } from './pullChanges';
@@ -42,6 +43,9 @@ export function createSyncLoop(createScope) {
       }
       if (await pullChanges(scope)) {
         requestCycle();
+      }
+      if (selectAccountSettings(scope.getState()).isDeletionUnconfirmed) {
+        await scope.dispatch(saveAccountSettings({ isDeletionUnconfirmed: false }));
       }
       scope.dispatch(syncFinished(null));
     } catch (error) {
