@@ -10,8 +10,8 @@ export const ASSET_ICONS = {
 
 /** Gold's purity is in karats, and silver's in parts per thousand. */
 export const METALS = {
-  gold: { icon: 'sunny-outline', tone: 'warning', maxPurity: 24 },
-  silver: { icon: 'moon-outline', tone: 'neutral', maxPurity: 1000 },
+  gold: { icon: 'sunny-outline', tone: 'warning', minPurity: 5, maxPurity: 24 },
+  silver: { icon: 'moon-outline', tone: 'neutral', minPurity: 10, maxPurity: 1000 },
 };
 
 /** The two usual conversions to grams: 7.5 and 52.5 tolas, or 20 dinars and 200 dirhams. */

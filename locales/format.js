@@ -2,6 +2,7 @@ import { deviceLocale, i18n, isolateText } from './i18n';
 import { TRADE_ICONS } from '../constants/trades';
 import { getTodayString, toDateString, toHijriDate } from '../utils/dates';
 import { formatDecimal } from '../utils/decimal';
+import { normalizeDigits } from '../utils/digits';
 import { getDateTimeFormat, getNumberFormat } from '../utils/intlFormats';
 import { formatCurrency, getExponent } from '../utils/money';
 
@@ -109,4 +110,21 @@ export function joinCaption(...parts) {
 /** Translates an error code. A code from a newer server gets the general message. */
 export function formatErrorCode(code) {
   return i18n.t([`errors.${code}`, 'errors.unknown']);
+}
+
+/** Translates the error of parsing a number. For an ambiguous one, it spells out both readings. */
+export function formatParseError(code, text) {
+  if (code !== 'ambiguous_separator') {
+    return formatErrorCode(code);
+  }
+  const value = Number(normalizeDigits(text).replace(/\D/g, ''));
+  const formatReading = (decimalCount) =>
+    formatDecimal(value, decimalCount, deviceLocale, {
+      useGrouping: false,
+      minimumFractionDigits: 0,
+    });
+  return i18n.t('errors.ambiguous_separator', {
+    integer: formatReading(0),
+    decimal: formatReading(3),
+  });
 }

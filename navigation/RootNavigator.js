@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { EntryNavigator } from './EntryNavigator';
 import { MainNavigator } from './MainNavigator';
+import { useRejectionToast } from '../components/sync/useRejectionToast';
 import { useSyncTriggers } from '../hooks/useSyncTriggers';
 import { CrashScreen } from '../screens/failure/CrashScreen';
 import { StorageErrorScreen } from '../screens/failure/StorageErrorScreen';
@@ -24,6 +25,7 @@ function SessionNavigator() {
   const isProfileComplete = useSelector(selectIsProfileComplete);
   // Outside the boundary, so that the outbox is still sent after a screen has thrown.
   useSyncTriggers();
+  useRejectionToast();
   return (
     <ErrorBoundary FallbackComponent={CrashScreen}>
       {isProfileComplete ? <MainNavigator /> : <EntryNavigator />}

@@ -161,6 +161,16 @@ describe('a 422', () => {
     expect(getBalanceMinor(store)).toBe(0);
   });
 
+  test('does not let a waiting allocation make the balance negative', async () => {
+    await store.dispatch(updateConnectivity(false));
+
+    await store.dispatch(
+      enqueueOps([{ op: 'allocation.create', payload: { amountMinor: 200_00, currency: 'USD' } }]),
+    );
+
+    expect(getBalanceMinor(store)).toBe(0);
+  });
+
   test('does not block the queue', async () => {
     await saveDeposit(store, { amountMinor: 1 });
 

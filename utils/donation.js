@@ -1,3 +1,4 @@
+import { toDateString } from './dates';
 import { CURRENCIES_BY_PRESET_MULTIPLIER, PRESET_AMOUNTS_MAJOR } from '../constants/giving';
 
 /** @typedef {import('../api/schema').components['schemas']['Donation']} Donation */
@@ -21,6 +22,15 @@ export function getDisplayStatus({ status, amountMinor, refundedMinor }) {
  */
 export function getRaisedMinor({ status, amountMinor, refundedMinor }) {
   return status === 'paid' || status === 'recorded' ? amountMinor - refundedMinor : 0;
+}
+
+/**
+ * Returns the donor's calendar date. A card donation's `date` is the server's, which can differ.
+ *
+ * @param {Donation} donation
+ */
+export function getDonationDate({ method, createdAt, date }) {
+  return method === 'card' ? toDateString(new Date(createdAt)) : date;
 }
 
 /** Returns the suggested amounts in whole major units of currency, in ascending order. */

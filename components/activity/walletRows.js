@@ -5,6 +5,7 @@ import { EntryRow } from './EntryRow';
 import { getTradeIcon } from '../../constants/trades';
 import { useRecord } from '../../hooks/useRecord';
 import { formatMaskedAccount } from '../../locales/format';
+import { useDepositCorrection } from '../member/useDepositCorrection';
 
 const DEPOSIT_APPEARANCES = {
   create: { icon: 'arrow-down', tone: 'success', sign: '+' },
@@ -18,6 +19,22 @@ function DepositRow({ entry }) {
   const navigation = useNavigation();
   const deposit = useRecord('deposits', entry.entityId);
   const bankAccount = useRecord('bankAccounts', deposit?.bankAccountId);
+  const correction = useDepositCorrection(deposit);
+  const openDeposit =
+    deposit && (() => navigation.navigate('DepositDetail', { depositId: deposit.id }));
+
+  if (entry.action === 'approve' && correction) {
+    return (
+      <EntryRow
+        entry={{ ...entry, amountMinor: Math.abs(correction.deltaMinor) }}
+        sign={correction.deltaMinor > 0 ? '+' : '−'}
+        icon="create-outline"
+        tone="warning"
+        title={correction.description}
+        onPress={openDeposit}
+      />
+    );
+  }
   const creationTitle = deposit
     ? t(`activity.deposit.create.${deposit.kind}`)
     : t('wallet.deposit.title');
@@ -27,7 +44,7 @@ function DepositRow({ entry }) {
       {...DEPOSIT_APPEARANCES[entry.action]}
       title={entry.action === 'create' ? creationTitle : t(`activity.deposit.${entry.action}`)}
       detail={bankAccount && formatMaskedAccount(bankAccount.last4)}
-      onPress={deposit && (() => navigation.navigate('DepositDetail', { depositId: deposit.id }))}
+      onPress={openDeposit}
     />
   );
 }

@@ -9,7 +9,10 @@ import { sendAdminOps } from '../../store/admin/adminOps';
 import { selectUserId } from '../../store/sessionSlice';
 import { selectIsOnline } from '../../store/syncSlice';
 
-/** Sends a reviewer's ops. An unchanged submission keeps its clientId, so a retry is one write. */
+/**
+ * Sends a reviewer's ops. An unchanged submission keeps its clientId, so a retry is one write. So does
+ * a changed creation, so one form never creates two records.
+ */
 export function useAdminOps() {
   const dispatch = useDispatch();
   const lastRequestsRef = useRef(new Map());
@@ -17,9 +20,12 @@ export function useAdminOps() {
   function buildRequest(op, payload) {
     const lastRequests = lastRequestsRef.current;
     const key = `${op}:${payload.id}`;
-    if (JSON.stringify(lastRequests.get(key)?.payload) !== JSON.stringify(payload)) {
-      lastRequests.set(key, { clientId: randomUUID(), op, payload });
-    }
+    const lastRequest = lastRequests.get(key);
+    const isCreation = payload.id === undefined;
+    const isRetry =
+      lastRequest &&
+      (isCreation || JSON.stringify(lastRequest.payload) === JSON.stringify(payload));
+    lastRequests.set(key, { clientId: isRetry ? lastRequest.clientId : randomUUID(), op, payload });
     return lastRequests.get(key);
   }
 

@@ -13,7 +13,7 @@ import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { RowGroup } from '../common/RowGroup';
 import { showSuccessToast } from '../common/Toast';
-import { useRecordOp } from '../programs/useRecordOp';
+import { useRecordOp } from '../sync/useRecordOp';
 
 /** Withdraw while the user's enrollment in program is active, and otherwise Enroll. */
 export function EnrollmentAction({ program, enrollment }) {

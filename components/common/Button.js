@@ -1,6 +1,7 @@
 import { Children } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { detectDoubleTap } from './doubleTap';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Caption, Text } from './Text';
@@ -38,7 +39,7 @@ export function Button({
   isDisabled = Boolean(disabledReason),
 }) {
   const { colors } = useTheme();
-  const [handlePress, isBusy] = useAsyncAction(() => onPress(), showErrorToast);
+  const [runAction, isBusy] = useAsyncAction(onPress, showErrorToast);
   const {
     foreground,
     background,
@@ -52,7 +53,7 @@ export function Button({
         aria-label={label}
         aria-busy={isBusy}
         isDisabled={isDisabled}
-        onPress={handlePress}
+        onPress={(event) => !detectDoubleTap(event) && runAction()}
         style={[
           styles.button,
           { backgroundColor: colors[background], borderColor: colors[border] },

@@ -6,6 +6,7 @@ import { Button } from './Button';
 import { Column } from './Layout';
 import { Notice } from './Notice';
 import { Text } from './Text';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { formatErrorCode } from '../../locales/format';
 
 /** Asks before an action. It closes once `onConfirm` resolves, and shows the error if that rejects. */
@@ -22,18 +23,20 @@ export function ConfirmSheet({
   const { t } = useTranslation();
   const [error, setError] = useState(null);
 
-  async function confirmAction() {
-    try {
-      await onConfirm();
+  // A toast would be hidden behind the modal.
+  const [confirmAction, isConfirming] = useAsyncAction(async () => {
+    await onConfirm();
+    onClose();
+  }, setError);
+
+  function closeUnlessConfirming() {
+    if (!isConfirming) {
       onClose();
-    } catch (confirmError) {
-      // A toast would be hidden behind the modal.
-      setError(confirmError);
     }
   }
 
   return (
-    <BottomSheet title={title} onClose={onClose}>
+    <BottomSheet title={title} onClose={closeUnlessConfirming}>
       {message ? <Text color="textMuted">{message}</Text> : null}
       {children}
       {error && <Notice tone="danger" message={formatErrorCode(error.code)} />}
@@ -43,7 +46,11 @@ export function ConfirmSheet({
           variant={isDestructive ? 'danger' : 'primary'}
           onPress={confirmAction}
         />
-        <Button label={cancelLabel ?? t('common.cancel')} variant="text" onPress={onClose} />
+        <Button
+          label={cancelLabel ?? t('common.cancel')}
+          variant="text"
+          onPress={closeUnlessConfirming}
+        />
       </Column>
     </BottomSheet>
   );

@@ -10,7 +10,7 @@ import { Button, ButtonRow } from '../common/Button';
 import { ConfirmButton } from '../common/ConfirmSheet';
 import { showErrorToast } from '../common/Toast';
 import { MilestoneChecklist } from '../programs/MilestoneChecklist';
-import { useRecordOp } from '../programs/useRecordOp';
+import { useRecordOp } from '../sync/useRecordOp';
 
 export function RequestActions({ enrollment, program }) {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function RequestActions({ enrollment, program }) {
   const name = formatTraineeName(enrollment);
   return (
     <ButtonRow>
-      <TransitionButton enrollment={enrollment} action="reject" isDestructive />
+      <EnrollmentTransitionButton enrollment={enrollment} action="reject" isDestructive />
       <Button
         label={t('contractor.enrollments.accept')}
         disabledReason={hasFreeSeat(program) ? undefined : t('errors.no_seats_left')}
@@ -50,7 +50,7 @@ export function TraineeActions({ enrollment, program }) {
       />
       {isSeated(enrollment) && (
         <>
-          <TransitionButton
+          <EnrollmentTransitionButton
             enrollment={enrollment}
             action="graduate"
             icon="school-outline"
@@ -59,7 +59,7 @@ export function TraineeActions({ enrollment, program }) {
               canGraduate(enrollment, program) ? undefined : t('errors.milestones_incomplete')
             }
           />
-          <TransitionButton
+          <EnrollmentTransitionButton
             enrollment={enrollment}
             action="withdraw"
             icon="log-out-outline"
@@ -68,7 +68,7 @@ export function TraineeActions({ enrollment, program }) {
         </>
       )}
       {enrollment.status === 'graduated' && (
-        <TransitionButton
+        <EnrollmentTransitionButton
           enrollment={enrollment}
           action="markIndependent"
           icon="briefcase-outline"
@@ -81,7 +81,7 @@ export function TraineeActions({ enrollment, program }) {
 }
 
 /** Confirms and queues the op `enrollment.<action>`. Other props go to ConfirmButton. */
-function TransitionButton({ enrollment, action, ...buttonProps }) {
+function EnrollmentTransitionButton({ enrollment, action, ...buttonProps }) {
   const { t } = useTranslation();
   const saveOp = useRecordOp(enrollment.id);
   const name = formatTraineeName(enrollment);

@@ -10,7 +10,7 @@ import { Button } from '../common/Button';
 import { ConfirmButton } from '../common/ConfirmSheet';
 import { Notice } from '../common/Notice';
 import { ProgramFunding } from '../programs/ProgramSummary';
-import { useRecordOp } from '../programs/useRecordOp';
+import { useRecordOp } from '../sync/useRecordOp';
 
 /**
  * The next step in a program's lifecycle.
@@ -23,9 +23,14 @@ export function PrimaryProgramAction({ program }) {
       return <PublishButton program={program} />;
     case 'open':
       return (
-        <TransitionButton program={program} action="start" icon="flag-outline" variant="primary">
+        <ProgramTransitionButton
+          program={program}
+          action="start"
+          icon="flag-outline"
+          variant="primary"
+        >
           <ProgramFunding program={program} />
-        </TransitionButton>
+        </ProgramTransitionButton>
       );
     case 'running':
       return <CloseProgramButton program={program} variant="primary" />;
@@ -48,7 +53,7 @@ export function SecondaryProgramActions({ program }) {
 function PublishButton({ program }) {
   const errorCode = findPublishErrorCode(program, useSelector(selectIsApprovedContractor));
   return (
-    <TransitionButton
+    <ProgramTransitionButton
       program={program}
       action="publish"
       icon="megaphone-outline"
@@ -62,7 +67,7 @@ function CancelButton({ program }) {
   const { t } = useTranslation();
   const amount = formatMoney(program.fundedMinor, program.currency);
   return (
-    <TransitionButton
+    <ProgramTransitionButton
       program={program}
       action="cancel"
       icon="close-circle-outline"
@@ -73,7 +78,7 @@ function CancelButton({ program }) {
       {program.fundedMinor > 0 && (
         <Notice tone="warning" message={t('contractor.manage.returnedAmount', { amount })} />
       )}
-    </TransitionButton>
+    </ProgramTransitionButton>
   );
 }
 
@@ -91,7 +96,7 @@ function RunAgainButton({ program, variant }) {
 }
 
 /** States the consequences of the op `program.<action>`, and queues it. Other props go to ConfirmButton. */
-function TransitionButton({ program, action, ...buttonProps }) {
+function ProgramTransitionButton({ program, action, ...buttonProps }) {
   const { t } = useTranslation();
   const saveOp = useRecordOp(program.id);
   return (

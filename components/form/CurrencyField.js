@@ -10,10 +10,9 @@ import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
 import { Text } from '../common/Text';
 
-const CURRENCY_OPTIONS = Object.keys(currencyExponents).map((code) => ({
-  value: code,
-  label: code,
-}));
+const ALL_CURRENCIES = Object.keys(currencyExponents);
+
+const buildOptions = (currencies) => currencies.map((code) => ({ value: code, label: code }));
 
 export function CurrencyField({ name = 'currency', label, hint }) {
   return (
@@ -22,20 +21,20 @@ export function CurrencyField({ name = 'currency', label, hint }) {
       label={label}
       hint={hint}
       icon="cash-outline"
-      options={CURRENCY_OPTIONS}
+      options={buildOptions(ALL_CURRENCIES)}
     />
   );
 }
 
-/** The compact form, for an AmountCard's `currencyControl`. */
-export function CurrencyPill({ name = 'currency' }) {
+/** The compact form, for a header or an AmountCard. */
+export function CurrencyPill({ name = 'currency', currencies = ALL_CURRENCIES }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { value, onChange } = useField({ name });
   return (
     <PickerControl
       label={t('form.currency')}
-      options={CURRENCY_OPTIONS}
+      options={buildOptions(currencies)}
       value={value}
       onChange={onChange}
     >

@@ -1,4 +1,4 @@
-import { formatErrorCode, formatMoney } from '../../locales/format';
+import { formatParseError, formatMoney } from '../../locales/format';
 import { deviceLocale, i18n } from '../../locales/i18n';
 import { getMaxAmountMinor, parseAmount } from '../../utils/money';
 
@@ -32,7 +32,7 @@ export function validateAmountInput(
 ) {
   const { amountMinor, error } = parseAmount(text, currency, deviceLocale);
   if (error) {
-    return formatErrorCode(error);
+    return formatParseError(error, text);
   }
   if (amountMinor < minimumMinor) {
     return i18n.t('form.belowMinimum', { minimum: formatMoney(minimumMinor, currency) });

@@ -9,7 +9,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { formatMoney, formatShortDate, joinCaption } from '../../locales/format';
 import { isolateText } from '../../locales/i18n';
 import { selectIsUnsynced } from '../../store/outboxSlice';
-import { getRaisedMinor } from '../../utils/donation';
+import { getDonationDate, getRaisedMinor } from '../../utils/donation';
 import { ListRow } from '../common/ListRow';
 import { SyncBadge } from '../sync/SyncBadge';
 
@@ -27,7 +27,7 @@ export function DonationRow({ donation }) {
       tone={getRaisedMinor(donation) > 0 ? 'primary' : 'neutral'}
       title={project ? isolateText(project.title) : t('give.donation.title')}
       caption={joinCaption(
-        formatShortDate(donation.createdAt),
+        formatShortDate(getDonationDate(donation)),
         t(`give.methods.${donation.method}`),
       )}
       value={formatMoney(donation.amountMinor, donation.currency)}

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Screen } from './Screen';
 import { Button } from '../common/Button';
@@ -27,7 +28,13 @@ export function FormScreen({
   ...frameProps
 }) {
   const { t } = useTranslation();
-  const { errors } = useFormState({ control: form.control });
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+
+  function submitValues(values) {
+    Keyboard.dismiss();
+    return onSubmit(values);
+  }
+
   const footer = (
     <>
       {Object.keys(errors).length > 0 && (
@@ -39,7 +46,7 @@ export function FormScreen({
         label={submitLabel}
         variant={submitVariant}
         disabledReason={disabledReason}
-        onPress={form.handleSubmit(onSubmit)}
+        onPress={form.handleSubmit(submitValues)}
       />
     </>
   );
@@ -48,24 +55,26 @@ export function FormScreen({
       <Screen isRefreshable={false} footer={footer} {...frameProps}>
         {children}
       </Screen>
+      {/* Covers the fields, so that they keep showing what is being sent. */}
+      {isSubmitting && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       <DiscardGuard form={form} onBack={onBack} />
     </FormProvider>
   );
 }
 
-/** Asks before navigation removes a form that holds unsaved input. */
+/** Asks before navigation removes a form that holds unsaved input, and keeps one that is saving. */
 function DiscardGuard({ form, onBack }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove(isDirty || Boolean(onBack), ({ data: { action } }) => {
+  usePreventRemove(isDirty || isSubmitting || Boolean(onBack), ({ data: { action } }) => {
     if (form.getIsSaved()) {
       navigation.dispatch(action);
     } else if (onBack) {
       onBack();
-    } else {
+    } else if (!isSubmitting) {
       setBlockedAction(action);
     }
   });

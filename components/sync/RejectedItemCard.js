@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { useItemDescription } from './useItemDescription';
-import { DRAFT_EDITORS } from '../../constants/draftEditors';
+import { findDraftEditor } from '../../constants/draftEditors';
 import { formatErrorCode } from '../../locales/format';
 import { discardRejectedItem } from '../../store/outbox';
 import { createStyles } from '../../theme/useTheme';
@@ -20,7 +20,7 @@ export function RejectedItemCard({ item }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { title, subject, amount } = useItemDescription(item);
-  const editorScreen = DRAFT_EDITORS[item.op];
+  const editorScreen = findDraftEditor(item);
 
   return (
     <Card style={styles.card}>

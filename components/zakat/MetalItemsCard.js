@@ -1,6 +1,7 @@
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { normalizePurity } from './calculatorForm';
 import { DecimalField } from './DecimalField';
 import { formatPurity, formatWeight } from './zakatFormat';
 import { METALS, PURITY_DECIMAL_COUNT, WEIGHT_DECIMAL_COUNT } from '../../constants/zakat';
@@ -75,8 +76,11 @@ function MetalItemFields({ name, metal, onRemove }) {
             label={t(`zakat.metals.${metal}.purity`)}
             hint={t('zakat.calculator.purityHint', { maximum: METALS[metal].maxPurity })}
             decimalCount={PURITY_DECIMAL_COUNT}
+            minScaledValue={METALS[metal].minPurity * 10 ** PURITY_DECIMAL_COUNT}
             maxScaledValue={getMaxScaledPurity(metal)}
-            formatValue={(scaledPurity) => formatPurity(scaledPurity, metal)}
+            formatValue={(scaledPurity) =>
+              formatPurity(normalizePurity(scaledPurity, metal), metal)
+            }
           />
         </Column>
       </Row>

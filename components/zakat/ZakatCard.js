@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 
 import { formatRemainingDays } from './zakatFormat';
 import { formatDate, formatHijriDate, formatMoney, joinCaption } from '../../locales/format';
+import { selectAccountSettings } from '../../store/accountSettingsSlice';
 import { selectZakatProgress } from '../../store/selectors/zakat';
 import { spacing } from '../../theme/tokens';
 import { getTodayString } from '../../utils/dates';
@@ -20,7 +21,10 @@ import { Caption, Text } from '../common/Text';
 export function ZakatCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const progress = useSelector((state) => selectZakatProgress(state, getTodayString()));
+  const progress = useSelector(
+    (state) =>
+      selectAccountSettings(state).zakatAnniversary && selectZakatProgress(state, getTodayString()),
+  );
   const summary = progress
     ? {
         title: formatRemainingDays(progress.remainingDayCount),

@@ -12,11 +12,17 @@ import { listPricedMetals } from '../../utils/zakat';
 import { parseAmountInput } from '../form/amountInput';
 
 const ASSETS = Object.keys(ASSET_ICONS);
-const EMPTY_PRICES = { gold: '', silver: '' };
+export const EMPTY_PRICES = { gold: '', silver: '' };
 
 const mapKeys = (keys, getValue) => Object.fromEntries(keys.map((key) => [key, getValue(key)]));
 const parseScaledValue = (text, decimalCount) =>
   parseDecimal(text, decimalCount, deviceLocale).scaledValue;
+
+/** Sterling silver is stamped 925 or 92.5, so a fineness of up to 100 is a percentage. */
+export function normalizePurity(scaledPurity, metal) {
+  const isPercentage = metal === 'silver' && scaledPurity <= 100 * 10 ** PURITY_DECIMAL_COUNT;
+  return isPercentage ? scaledPurity * 10 : scaledPurity;
+}
 
 export function getPriceDecimalCount(currency) {
   return getExponent(currency) + PRICE_EXTRA_DECIMAL_COUNT;
@@ -61,7 +67,7 @@ export function parseCalculatorValues(values) {
       metal,
       isWorn,
       milligrams: parseScaledValue(weight, WEIGHT_DECIMAL_COUNT),
-      scaledPurity: parseScaledValue(purity, PURITY_DECIMAL_COUNT),
+      scaledPurity: normalizePurity(parseScaledValue(purity, PURITY_DECIMAL_COUNT), metal),
     })),
     debtsMinor: parseMinor(debts),
     scaledPrices: mapKeys(listPricedMetals(values), (metal) =>

@@ -24,8 +24,9 @@ export async function renderSignedInApp(options) {
   return { server, services, committedOps };
 }
 
-export async function pressElement(element) {
-  fireEvent.press(element);
+/** A press has no position unless a test gives one, so two presses are not a double tap. */
+export async function pressElement(element, position = {}) {
+  fireEvent.press(element, { timeStamp: Date.now(), nativeEvent: position });
   await advanceTime();
 }
 

@@ -4,6 +4,8 @@ import { createInstance } from 'i18next';
 import { signInThroughApi } from './apiUser';
 import { translationLoaders } from '../../locales/translationLoaders';
 
+const DOUBLE_TAP_INTERVAL_MS = 350;
+
 /** Drives the browser preview. Its locators skip the screens that lie under the current one. */
 export class AppDriver {
   constructor(page, server, { language, theme }) {
@@ -70,12 +72,18 @@ export class AppDriver {
     return this.page.getByLabel(label, { exact: true }).and(this.exposedElements);
   }
 
+  /** Pauses after the press, because the app ignores the second tap of a double tap. */
+  async press(locator) {
+    await locator.click();
+    await this.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  }
+
   pressButton(name) {
-    return this.getByRole('button', name).click();
+    return this.press(this.getByRole('button', name));
   }
 
   pressSheetButton(name) {
-    return this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+    return this.press(this.page.getByRole('dialog').getByRole('button', { name, exact: true }));
   }
 
   /** Presses the first row, card or chip that shows text. */

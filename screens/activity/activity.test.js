@@ -47,3 +47,17 @@ test('an entry of an entity that this version does not know is skipped', async (
 
   expect(screen.getByText('No activity yet')).toBeOnTheScreen();
 });
+
+test("a reviewer's correction is shown with its effect on the balance", async () => {
+  const deposit = buildDeposit({ status: 'received', amountMinor: 50_00 });
+  const auditEntries = [
+    buildAuditEntry('deposit', 'create', { ...deposit, amountMinor: 500_00 }),
+    buildAuditEntry('deposit', 'approve', deposit),
+  ];
+  await renderSignedInApp({ records: { deposits: [deposit], auditEntries } });
+
+  await openTab('Activity');
+
+  expect(screen.getByText('Deposit corrected from $500.00 to $50.00')).toBeOnTheScreen();
+  expect(screen.getByText('−$450.00')).toBeOnTheScreen();
+});

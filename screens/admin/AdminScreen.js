@@ -10,7 +10,6 @@ import {
   useGetQueueCountsQuery,
 } from '../../api/adminApi';
 import { AdminMenu } from '../../components/admin/AdminMenu';
-import { CurrencySwitcher } from '../../components/admin/overview/CurrencySwitcher';
 import { OverviewCharts } from '../../components/admin/overview/OverviewCharts';
 import { OverviewHero } from '../../components/admin/overview/OverviewHero';
 import { getDateRange, getDefaultPeriodValues } from '../../components/admin/overview/period';
@@ -19,6 +18,7 @@ import { QueryFallback } from '../../components/admin/QueryFallback';
 import { QueueTiles } from '../../components/admin/QueueTiles';
 import { useQueryState } from '../../components/admin/useQueryState';
 import { SectionHeader } from '../../components/common/SectionHeader';
+import { CurrencyPill } from '../../components/form/CurrencyField';
 import { Screen } from '../../components/screen/Screen';
 import { selectUser } from '../../store/selectors/user';
 
@@ -48,7 +48,7 @@ export function AdminScreen({ navigation }) {
       <Screen
         title={t('common.tabs.admin')}
         subtitle={counts.data && t(`accounting.periods.${filter.period}`)}
-        headerAction={counts.data && <CurrencySwitcher currencies={currencies} />}
+        headerAction={counts.data && <CurrencyPill currencies={currencies} />}
         onRefresh={() => Promise.all([counts.refresh(), overview.refresh()])}
       >
         {counts.data ? (

@@ -60,7 +60,7 @@ export function RecordDisbursementScreen({ navigation, route }) {
       onSubmit={saveDisbursement}
     >
       {form.isOutcomeUnknown ? (
-        // An edit would get a new clientId, and so could record the payment twice.
+        // If the payment was committed, the server would ignore an edit.
         <Notice tone="danger" title={amount} message={t('accounting.disbursements.unconfirmed')} />
       ) : (
         <>

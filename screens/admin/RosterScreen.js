@@ -7,7 +7,9 @@ import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Summary } from '../../components/common/ListRow';
 import { ProgressBar } from '../../components/common/ProgressBar';
+import { formatTraineeName } from '../../components/contractor/formatTraineeName';
 import { EnrollmentStatusBadge } from '../../components/programs/EnrollmentStatusBadge';
+import { countCompletedMilestones } from '../../utils/enrollments';
 import { calculatePercent } from '../../utils/money';
 
 /** Route param: `program`. */
@@ -21,9 +23,7 @@ export function RosterScreen({ route }) {
       title={t('admin.roster.title')}
       subtitle={program.title}
       list={list}
-      renderItem={(enrollment) => (
-        <TraineeCard enrollment={enrollment} milestoneCount={program.milestones.length} />
-      )}
+      renderItem={(enrollment) => <TraineeCard enrollment={enrollment} program={program} />}
       emptyState={
         <EmptyState
           icon="people-outline"
@@ -37,15 +37,16 @@ export function RosterScreen({ route }) {
   );
 }
 
-/** @param {{enrollment: import('../../api/schema').components['schemas']['Enrollment'], milestoneCount: number}} props */
-function TraineeCard({ enrollment, milestoneCount }) {
+/** @param {{enrollment: import('../../api/schema').components['schemas']['Enrollment']}} props */
+function TraineeCard({ enrollment, program }) {
   const { t } = useTranslation();
-  const completedCount = enrollment.completedMilestoneIds.length;
+  const completedCount = countCompletedMilestones(enrollment, program);
+  const milestoneCount = program.milestones.length;
   return (
     <Card>
       <Summary
         leading={<Avatar name={enrollment.traineeName} />}
-        title={enrollment.traineeName || t('common.deletedUser')}
+        title={formatTraineeName(enrollment)}
         caption={t('admin.roster.progress', { completedCount, milestoneCount })}
         badge={<EnrollmentStatusBadge status={enrollment.status} />}
       />

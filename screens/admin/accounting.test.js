@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildAdminDeposit } from '../../dev/testing/adminRecords';
 import { buildFailure } from '../../dev/testing/inMemoryServer';
@@ -173,6 +173,36 @@ describe('Program', () => {
 
     expect(screen.getByText('Enter at most $300.00.')).toBeOnTheScreen();
     expect(listOps(app)).toEqual([]);
+  });
+
+  test('makes one disbursement when it was edited before its response was lost', async () => {
+    const app = await openProgram();
+    let dropResponse;
+    app.server.scriptRouteOnce('POST /ops', (request, respondNormally) => {
+      respondNormally();
+      return new Promise((resolve) => (dropResponse = resolve));
+    });
+    await enterPayment('100');
+    await pressButton('Record $100.00');
+    await fillField('Note', 'First instalment');
+    await act(async () => dropResponse());
+
+    await pressButton('Record $100.00');
+
+    expect(listRequests(app.server, 'POST /ops')).toHaveLength(2);
+    expect(listOps(app)).toHaveLength(1);
+  });
+
+  test('keeps the form open while the disbursement is being sent', async () => {
+    const app = await openProgram();
+    app.server.scriptRouteOnce('POST /ops', () => new Promise(() => {}));
+    await enterPayment('100');
+    await pressButton('Record $100.00');
+
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('Amount')).toBeOnTheScreen();
+    expect(screen.queryByText('It has not been saved.')).toBeNull();
   });
 
   test('makes one disbursement when it is retried after a lost response', async () => {

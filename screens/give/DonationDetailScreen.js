@@ -10,20 +10,19 @@ import { HeroAmount } from '../../components/common/HeroAmount';
 import { Row } from '../../components/common/Layout';
 import { Notice } from '../../components/common/Notice';
 import { RowGroup } from '../../components/common/RowGroup';
-import { showSuccessToast } from '../../components/common/Toast';
 import { DonationStatusBadge } from '../../components/give/DonationStatusBadge';
 import { ProjectSummaryCard } from '../../components/give/ProjectSummaryCard';
 import { MissingRecordScreen } from '../../components/screen/MissingRecordScreen';
 import { Screen } from '../../components/screen/Screen';
 import { SyncBadge } from '../../components/sync/SyncBadge';
+import { useRecordOp } from '../../components/sync/useRecordOp';
 import { DONATION_STATUS_APPEARANCES } from '../../constants/giving';
 import { useDonationPolling } from '../../hooks/useDonationPolling';
 import { useRecord } from '../../hooks/useRecord';
 import { formatDate, formatMoney } from '../../locales/format';
 import { startCheckout } from '../../store/giving';
-import { enqueueOp } from '../../store/outbox';
 import { selectIsOnline } from '../../store/syncSlice';
-import { getDisplayStatus, getRaisedMinor } from '../../utils/donation';
+import { getDisplayStatus, getDonationDate, getRaisedMinor } from '../../utils/donation';
 
 /** Route param: `donationId`. */
 export function DonationDetailScreen({ navigation, route }) {
@@ -37,8 +36,6 @@ export function DonationDetailScreen({ navigation, route }) {
   const status = getDisplayStatus(donation);
   const Action = ACTIONS_BY_STATUS[status];
   const formatAmount = (amountMinor) => formatMoney(amountMinor, donation.currency);
-  // A card donation's `date` is the server's calendar date, which can differ from the donor's.
-  const date = donation.method === 'card' ? donation.createdAt : donation.date;
 
   return (
     <Screen title={t('give.donation.title')} footer={Action && <Action donation={donation} />}>
@@ -55,7 +52,7 @@ export function DonationDetailScreen({ navigation, route }) {
         message={t(`give.statusMessages.${status}`)}
       />
       <RowGroup>
-        <DetailRow label={t('form.date')} value={formatDate(date)} />
+        <DetailRow label={t('form.date')} value={formatDate(getDonationDate(donation))} />
         <DetailRow label={t('give.donation.method')} value={t(`give.methods.${donation.method}`)} />
         {donation.refundedMinor > 0 && (
           <DetailRow
@@ -111,12 +108,7 @@ function ResumePaymentButton({ donation: { id, projectId, amountMinor, currency 
 
 function VoidDonationButton({ donation }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-
-  async function voidDonation() {
-    await dispatch(enqueueOp('donation.void', { id: donation.id }));
-    showSuccessToast(t('give.donation.voided'));
-  }
+  const saveOp = useRecordOp(donation.id);
 
   return (
     <ConfirmButton
@@ -127,7 +119,7 @@ function VoidDonationButton({ donation }) {
       message={t('give.donation.voidMessage', {
         amount: formatMoney(donation.amountMinor, donation.currency),
       })}
-      onConfirm={voidDonation}
+      onConfirm={() => saveOp('donation.void', t('give.donation.voided'))}
     />
   );
 }

@@ -80,7 +80,7 @@ describe('card amount', () => {
   test('sends one request for a double tap', async () => {
     const server = await choosePreset();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Give $25.00' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Give $25.00' }), { nativeEvent: {} });
     await pressButton('Give $25.00');
 
     expect(listCheckoutBodies(server)).toHaveLength(1);

@@ -6,7 +6,8 @@ import { ProgramBrowser } from '../../components/programs/ProgramBrowser';
 import { selectFundablePrograms } from '../../store/selectors/programs';
 import { selectWallets } from '../../store/selectors/wallet';
 
-export function AllocateScreen({ navigation }) {
+/** Route param: `draft`, a rejected allocation that needs another program. */
+export function AllocateScreen({ navigation, route }) {
   const { t } = useTranslation();
   const programs = useSelector(selectFundablePrograms);
   const hasBalance = useSelector(selectWallets).some((wallet) => wallet.availableMinor > 0);
@@ -35,7 +36,9 @@ export function AllocateScreen({ navigation }) {
       subtitle={t('wallet.allocation.chooseProgram')}
       programs={programs}
       emptyState={emptyState}
-      onSelect={(programId) => navigation.navigate('AllocationAmount', { programId })}
+      onSelect={(programId) =>
+        navigation.navigate('AllocationAmount', { programId, draft: route.params?.draft })
+      }
     />
   );
 }

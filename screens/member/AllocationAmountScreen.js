@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Button } from '../../components/common/Button';
@@ -53,7 +52,6 @@ export function AllocationAmountScreen({ navigation, route }) {
   }
 
   function openConfirmation({ amount }) {
-    Keyboard.dismiss();
     setConfirmation({ program, availableMinor, amountMinor: parseAmountInput(amount, currency) });
   }
 

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
 import { Badge } from '../../components/common/Badge';
 import { Card } from '../../components/common/Card';
@@ -8,16 +7,15 @@ import { Hero } from '../../components/common/Hero';
 import { HeroAmount } from '../../components/common/HeroAmount';
 import { Row } from '../../components/common/Layout';
 import { Notice } from '../../components/common/Notice';
-import { showSuccessToast } from '../../components/common/Toast';
 import { CompletionRing, ProgramOutcomes } from '../../components/programs/ProgramOutcomes';
 import { ProgramSummary } from '../../components/programs/ProgramSummary';
 import { MissingRecordScreen } from '../../components/screen/MissingRecordScreen';
 import { Screen } from '../../components/screen/Screen';
 import { SyncBadge } from '../../components/sync/SyncBadge';
+import { useRecordOp } from '../../components/sync/useRecordOp';
 import { ProgramTimeline } from '../../components/zakat/ProgramTimeline';
 import { useRecord } from '../../hooks/useRecord';
 import { formatDate, formatMoney } from '../../locales/format';
-import { enqueueOp } from '../../store/outbox';
 
 const STATUS_BADGES = {
   active: { tone: 'success', icon: 'checkmark-circle' },
@@ -69,7 +67,7 @@ export function AllocationDetailScreen({ navigation, route }) {
 /** @param {{allocation: import('../../api/schema').components['schemas']['Allocation']}} props */
 function ReturnButton({ allocation, program }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const saveOp = useRecordOp(allocation.id);
 
   function getDisabledReason() {
     if (program.status !== 'open') {
@@ -78,11 +76,6 @@ function ReturnButton({ allocation, program }) {
     return program.fundedMinor - allocation.amountMinor < program.disbursedMinor
       ? t('errors.funds_disbursed')
       : undefined;
-  }
-
-  async function returnAllocation() {
-    await dispatch(enqueueOp('allocation.return', { id: allocation.id }));
-    showSuccessToast(t('wallet.allocation.returned'));
   }
 
   return (
@@ -95,7 +88,7 @@ function ReturnButton({ allocation, program }) {
         amount: formatMoney(allocation.amountMinor, allocation.currency),
         program: program.title,
       })}
-      onConfirm={returnAllocation}
+      onConfirm={() => saveOp('allocation.return', t('wallet.allocation.returned'))}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -9,11 +9,10 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
 import { Summary } from '../../components/common/ListRow';
 import { Notice } from '../../components/common/Notice';
-import { showSuccessToast } from '../../components/common/Toast';
 import { ListScreen } from '../../components/screen/ListScreen';
 import { SyncBadge } from '../../components/sync/SyncBadge';
+import { useRecordOp } from '../../components/sync/useRecordOp';
 import { formatBankAccount, formatCountry, joinCaption } from '../../locales/format';
-import { enqueueOp } from '../../store/outbox';
 import { selectBankAccounts } from '../../store/selectors/wallet';
 
 export function BankAccountsScreen({ navigation }) {
@@ -46,13 +45,8 @@ export function BankAccountsScreen({ navigation }) {
 /** @param {{account: import('../../api/schema').components['schemas']['BankAccount']}} props */
 function BankAccountCard({ account }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const saveOp = useRecordOp(account.id);
   const [isConfirming, setIsConfirming] = useState(false);
-
-  async function deleteAccount() {
-    await dispatch(enqueueOp('bankAccount.delete', { id: account.id }));
-    showSuccessToast(t('wallet.bank.deleted'));
-  }
 
   return (
     <Card>
@@ -76,7 +70,7 @@ function BankAccountCard({ account }) {
           title={formatBankAccount(account)}
           message={t('wallet.bank.deleteMessage')}
           confirmLabel={t('wallet.bank.delete')}
-          onConfirm={deleteAccount}
+          onConfirm={() => saveOp('bankAccount.delete', t('wallet.bank.deleted'))}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import { Badge } from '../../components/common/Badge';
 import { ConfirmButton } from '../../components/common/ConfirmSheet';
@@ -9,21 +9,22 @@ import { HeroAmount } from '../../components/common/HeroAmount';
 import { Row } from '../../components/common/Layout';
 import { Notice } from '../../components/common/Notice';
 import { RowGroup } from '../../components/common/RowGroup';
-import { showSuccessToast } from '../../components/common/Toast';
+import { useDepositCorrection } from '../../components/member/useDepositCorrection';
 import { MissingRecordScreen } from '../../components/screen/MissingRecordScreen';
 import { Screen } from '../../components/screen/Screen';
 import { SyncBadge } from '../../components/sync/SyncBadge';
+import { useRecordOp } from '../../components/sync/useRecordOp';
 import { PaymentInstructions } from '../../components/zakat/PaymentInstructions';
 import { DEPOSIT_STATUS_BADGES } from '../../constants/deposits';
 import { useRecord } from '../../hooks/useRecord';
 import { formatBankAccount, formatDate, formatMoney } from '../../locales/format';
-import { enqueueOp } from '../../store/outbox';
 import { selectAvailableMinor } from '../../store/selectors/wallet';
 
 export function DepositDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const deposit = useRecord('deposits', route.params.depositId);
   const bankAccount = useRecord('bankAccounts', deposit?.bankAccountId);
+  const correction = useDepositCorrection(deposit);
   if (!deposit) {
     return <MissingRecordScreen title={t('wallet.deposit.title')} />;
   }
@@ -48,6 +49,7 @@ export function DepositDetailScreen({ navigation, route }) {
           <SyncBadge recordId={deposit.id} />
         </Row>
       </Hero>
+      {correction && <Notice tone="warning" message={correction.description} />}
       <Notice
         tone={statusBadge.tone}
         message={t(`wallet.deposit.statusMessages.${deposit.status}`)}
@@ -71,12 +73,11 @@ export function DepositDetailScreen({ navigation, route }) {
 /** @param {{deposit: import('../../api/schema').components['schemas']['Deposit']}} props */
 function DeleteDepositButton({ deposit, onDeleted }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const saveOp = useRecordOp(deposit.id);
   const availableMinor = useSelector((state) => selectAvailableMinor(state, deposit.currency));
 
   async function deleteDeposit() {
-    await dispatch(enqueueOp('deposit.delete', { id: deposit.id }));
-    showSuccessToast(t('activity.deposit.delete'));
+    await saveOp('deposit.delete', t('activity.deposit.delete'));
     onDeleted();
   }
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildFailure } from '../../dev/testing/inMemoryServer';
 import {
   buildAllocation,
   buildAuditEntry,
@@ -67,6 +68,27 @@ describe('Allocate', () => {
     await pressText('Allocated to Solar installation');
 
     expect(screen.getByText('$200.00 of $1,000.00')).toBeOnTheScreen();
+  });
+
+  test('moves a draft to another program after its own reached the goal', async () => {
+    const [fundedProgram, otherProgram] = [buildProgram(), buildProgram({ title: 'Dressmaking' })];
+    const { server, committedOps } = await renderSignedInApp({
+      records: { deposits: [buildDeposit()], programs: [fundedProgram, otherProgram] },
+    });
+    server.scriptRouteOnce('POST /ops', () => buildFailure(422, 'goal_reached'));
+    await pressButton('Allocate');
+    await pressText(fundedProgram.title);
+    await submitAmount('200');
+    await pressButton('Allocate $200.00');
+
+    await pressText('1 change was not saved');
+    await pressButton('Edit');
+    await pressText(otherProgram.title);
+    await pressButton('Continue');
+    await pressButton('Allocate $200.00');
+
+    expect(committedOps).toMatchObject([{ payload: { programId: otherProgram.id } }]);
+    expect(screen.queryByText('1 change was not saved')).toBeNull();
   });
 
   test('refuses more than the balance', async () => {

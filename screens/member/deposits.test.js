@@ -124,8 +124,8 @@ describe('Record deposit', () => {
     await fillField('Amount', '500');
 
     const button = screen.getByRole('button', { name: 'Record $500.00' });
-    fireEvent.press(button);
-    fireEvent.press(button);
+    fireEvent.press(button, { nativeEvent: {} });
+    fireEvent.press(button, { nativeEvent: {} });
     await advanceTime();
 
     expect(committedOps).toHaveLength(1);
@@ -198,10 +198,10 @@ describe('a rejected deposit', () => {
     return app;
   }
 
-  test('is shown with its error', async () => {
+  test('is shown with its error, in a toast and on its card', async () => {
     await openRejectedDraft();
 
-    expect(screen.getByText('The date cannot be in the future.')).toBeOnTheScreen();
+    expect(screen.getAllByText('The date cannot be in the future.')).toHaveLength(2);
   });
 
   test('is replaced by its edited version', async () => {

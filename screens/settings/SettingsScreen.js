@@ -9,24 +9,25 @@ import { Caption } from '../../components/common/Text';
 import { Screen } from '../../components/screen/Screen';
 import { SignOutButton } from '../../components/settings/SignOutButton';
 import languages from '../../constants/languages.json';
-import { formatCountry, joinCaption } from '../../locales/format';
+import { formatCountry, formatErrorCode, joinCaption } from '../../locales/format';
 import { selectUnsentItemCount } from '../../store/outboxSlice';
 import { selectPreferences } from '../../store/preferencesSlice';
 import { selectUser } from '../../store/selectors/user';
+import { selectSyncErrorCode } from '../../store/syncSlice';
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useSelector(selectUser);
   const { theme, language } = useSelector(selectPreferences);
   const unsentCount = useSelector(selectUnsentItemCount);
-  const syncSummary =
+  const syncErrorCode = useSelector(selectSyncErrorCode);
+  const syncWarning =
     unsentCount > 0
-      ? {
-          icon: 'cloud-upload-outline',
-          tone: 'warning',
-          caption: t('sync.pendingCount', { count: unsentCount }),
-        }
-      : { icon: 'cloud-done-outline', tone: 'success', caption: t('sync.allSynced') };
+      ? t('sync.pendingCount', { count: unsentCount })
+      : syncErrorCode && formatErrorCode(syncErrorCode);
+  const syncSummary = syncWarning
+    ? { icon: 'cloud-offline-outline', tone: 'warning', caption: syncWarning }
+    : { icon: 'cloud-done-outline', tone: 'success', caption: t('sync.allSynced') };
 
   return (
     <Screen title={t('common.tabs.settings')}>

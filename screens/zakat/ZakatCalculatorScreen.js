@@ -8,7 +8,11 @@ import { Notice } from '../../components/common/Notice';
 import { showErrorToast } from '../../components/common/Toast';
 import { CurrencyField } from '../../components/form/CurrencyField';
 import { FormScreen } from '../../components/screen/FormScreen';
-import { getInitialValues, parseCalculatorValues } from '../../components/zakat/calculatorForm';
+import {
+  EMPTY_PRICES,
+  getInitialValues,
+  parseCalculatorValues,
+} from '../../components/zakat/calculatorForm';
 import { MetalItemsCard } from '../../components/zakat/MetalItemsCard';
 import { MethodCard } from '../../components/zakat/MethodCard';
 import { PricesCard } from '../../components/zakat/PricesCard';
@@ -72,7 +76,16 @@ function usePersistedForm() {
   const user = useSelector(selectUser);
   const { zakatForm } = useSelector(selectAccountSettings);
   const form = useAppForm(getInitialValues(zakatForm, user.currency));
-  const { subscribe, markSaved } = form;
+  const { subscribe, markSaved, setValue, watch } = form;
+
+  useEffect(() => {
+    const subscription = watch((values, { name }) => {
+      if (name === 'currency') {
+        setValue('prices', EMPTY_PRICES);
+      }
+    });
+    return subscription.unsubscribe;
+  }, [setValue, watch]);
 
   useEffect(() => {
     function saveValues({ values }) {

@@ -26,7 +26,7 @@ export function ZakatResultScreen({ navigation, route }) {
   const { currency } = inputs;
   const result = calculateZakat(inputs);
   const progress = useSelector((state) => selectZakatProgress(state, getTodayString()));
-  const recordedMinor = progress?.currency === currency ? progress.recordedMinor : 0;
+  const recordedMinor = progress.currency === currency ? progress.recordedMinor : 0;
   const remainingMinor = Math.max(0, result.dueMinor - recordedMinor);
   const isDue = result.dueMinor > 0;
 

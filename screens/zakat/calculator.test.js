@@ -177,3 +177,61 @@ test("clears yesterday's price", async () => {
   expect(screen.getByLabelText('Cash and savings')).toHaveDisplayValue('1000');
   expect(screen.getByLabelText('Pure silver, per gram')).toHaveDisplayValue('');
 });
+
+test.each(['925', '92.5'])('reads the fineness %s as sterling silver', async (fineness) => {
+  await openCalculator();
+  await pressButton('Add silver');
+  await fillField('Weight in grams', '2000');
+  await fillField('Fineness', fineness);
+
+  await calculateOnCash('');
+
+  expect(screen.getByLabelText('Zakat due: $46.25')).toBeOnTheScreen();
+});
+
+test('refuses a purity typed as a fraction', async () => {
+  await openCalculator();
+  await addGold('10', '0.9');
+
+  await pressButton('Calculate Zakat');
+
+  expect(screen.getByText('Enter at least 5.')).toBeOnTheScreen();
+});
+
+test('spells out both readings of an ambiguous weight', async () => {
+  await openCalculator();
+  await addGold('11,664', '22');
+
+  await pressButton('Calculate Zakat');
+
+  expect(screen.getByText(/Type 11\.664 or 11664\./)).toBeOnTheScreen();
+});
+
+test('clears the metal price when the currency changes', async () => {
+  await openCalculator();
+  await fillField('Pure silver, per gram', '1');
+
+  await selectOption('Currency', 'PKR');
+
+  expect(screen.getByLabelText('Pure silver, per gram')).toHaveDisplayValue('');
+});
+
+test('deducts recent Zakat deposits when no Zakat date is set', async () => {
+  await openCalculator({ records: { deposits: [buildDeposit({ amountMinor: 200_00 })] } });
+
+  await calculateOnCash('20000');
+  await pressButton('Record deposit');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('300.00');
+});
+
+test("a double tap does not reach the next screen's submit button", async () => {
+  const { committedOps } = await openCalculator();
+  await calculateOnCash('20000');
+  const position = { pageX: 100, pageY: 700 };
+
+  await pressElement(screen.getByText('Record deposit'), position);
+  await pressElement(screen.getByText('Record $500.00'), position);
+
+  expect(committedOps).toEqual([]);
+});

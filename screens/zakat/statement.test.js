@@ -131,3 +131,10 @@ test('shows a failure to create the PDF', async () => {
 
   expect(screen.getByText('That did not work. Please try again.')).toBeOnTheScreen();
 });
+
+test("dates a card donation by the donor's calendar", async () => {
+  const createdAt = new Date(2026, 11, 31, 20).toISOString();
+  const donation = buildDonation({ method: 'card', status: 'paid', date: '2027-01-01', createdAt });
+
+  expect(await shareStatement({ records: { donations: [donation] } })).toContain('Jan 1, 2026');
+});

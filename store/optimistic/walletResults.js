@@ -1,3 +1,12 @@
+import { sumAmounts } from '../../utils/totals';
+
+/** A deposit that was queued before allocation may have been rejected since. */
+function isCoveredByBalance({ deposits, allocations }, { amountMinor, currency }) {
+  const credits = Object.values(deposits).filter(({ status }) => status !== 'rejected');
+  const debits = Object.values(allocations).filter(({ status }) => status === 'active');
+  return amountMinor <= sumAmounts(credits, currency) - sumAmounts(debits, currency);
+}
+
 function changeFunding(view, programId, deltaMinor) {
   const program = view.records.programs[programId];
   if (program) {
@@ -39,7 +48,7 @@ export const walletResults = {
       status: 'active',
       createdAt: item.createdAt,
     };
-    if (view.insert('allocations', allocation)) {
+    if (isCoveredByBalance(view.records, allocation) && view.insert('allocations', allocation)) {
       changeFunding(view, allocation.programId, allocation.amountMinor);
       view.appendAuditEntry(item, 'allocation', 'create', allocation);
     }

@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { selectRecords } from './records';
 import { selectUser } from './user';
 import { toDateString } from '../../utils/dates';
+import { getDonationDate, getRaisedMinor } from '../../utils/donation';
 import { sortNewestFirst } from '../../utils/sort';
 import { selectSyncedAt } from '../cacheSlice';
 import { selectPendingItems } from '../outboxSlice';
@@ -57,10 +58,11 @@ const selectLines = createSelector(
         date: toDateString(new Date(createdAt)),
         program: records.programs[programId],
       })),
-      donations: listLines('donations', ({ amountMinor, refundedMinor = 0, projectId }) => ({
+      donations: listLines('donations', (donation) => ({
         kind: 'donation',
-        amountMinor: amountMinor - refundedMinor,
-        project: records.projects[projectId],
+        date: getDonationDate(donation),
+        amountMinor: getRaisedMinor(donation),
+        project: records.projects[donation.projectId],
       })),
     };
   },

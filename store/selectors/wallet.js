@@ -68,3 +68,14 @@ export const selectWallets = createSelector(
 
 export const selectAvailableMinor = (state, currency) =>
   selectWallets(state).find((wallet) => wallet.currency === currency)?.availableMinor ?? 0;
+
+/** The amount that each deposit was recorded with, by deposit id. */
+export const selectOriginalDepositAmounts = createSelector(
+  [createListSelector('auditEntries')],
+  (entries) =>
+    new Map(
+      entries
+        .filter(({ entity, action }) => entity === 'deposit' && action === 'create')
+        .map(({ entityId, amountMinor }) => [entityId, amountMinor]),
+    ),
+);

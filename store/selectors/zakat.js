@@ -3,13 +3,15 @@ import { createSelector } from '@reduxjs/toolkit';
 import { createListSelector } from './records';
 import { selectUser } from './user';
 import { selectDeposits } from './wallet';
+import { toHijriDate } from '../../utils/dates';
 import { listCurrencies, sumAmounts } from '../../utils/totals';
 import { getZakatYear } from '../../utils/zakatYear';
 import { selectAccountSettings } from '../accountSettingsSlice';
 
 /**
- * The Zakat year that contains `today`, with its Zakat deposits, or undefined until the member sets
- * an anniversary. `dueMinor` is the latest calculation, if that was made within the year. Deposits
+ * The Zakat year that contains `today`, with its Zakat deposits. Until the member sets an
+ * anniversary, it is today.
+ * `dueMinor` is the latest calculation, if that was made within the year. Deposits
  * in another currency than the calculation's are totalled apart, in `otherTotals`.
  *
  * @type {(state: object, today: string) => object | undefined}
@@ -23,10 +25,7 @@ export const selectZakatProgress = createSelector(
     (state, today) => today,
   ],
   (anniversary, latestDue, allDeposits, preferredCurrency, today) => {
-    if (!anniversary) {
-      return undefined;
-    }
-    const year = getZakatYear(anniversary, today);
+    const year = getZakatYear(anniversary ?? toHijriDate(today), today);
     const isInYear = ({ date }) => date >= year.startDate && date <= year.endDate;
     const due = latestDue && isInYear(latestDue) ? latestDue : undefined;
     const dueCurrency = due?.currency ?? preferredCurrency;

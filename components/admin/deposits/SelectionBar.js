@@ -2,18 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { buildDepositTarget } from './depositTarget';
 import { formatMoney } from '../../../locales/format';
+import { listCurrencies, sumAmounts } from '../../../utils/totals';
 import { DetailRow } from '../../common/DetailRow';
 import { RowGroup } from '../../common/RowGroup';
 import { SectionHeader } from '../../common/SectionHeader';
 import { DecisionBar } from '../DecisionBar';
-
-function sumByCurrency(items) {
-  const totals = {};
-  for (const { deposit } of items) {
-    totals[deposit.currency] = (totals[deposit.currency] ?? 0) + deposit.amountMinor;
-  }
-  return totals;
-}
 
 /**
  * Decides the selected deposits together. An approval first shows their total in each currency.
@@ -22,6 +15,7 @@ function sumByCurrency(items) {
  */
 export function SelectionBar({ items, onClear }) {
   const { t } = useTranslation();
+  const deposits = items.map((item) => item.deposit);
   const subject = t('accounting.deposits.selectedCount', { count: items.length });
   return (
     <>
@@ -32,11 +26,11 @@ export function SelectionBar({ items, onClear }) {
       />
       <DecisionBar entity="deposit" targets={items.map(buildDepositTarget)} subject={subject}>
         <RowGroup>
-          {Object.entries(sumByCurrency(items)).map(([currency, totalMinor]) => (
+          {listCurrencies(deposits).map((currency) => (
             <DetailRow
               key={currency}
               label={t('accounting.deposits.total', { currency })}
-              value={formatMoney(totalMinor, currency)}
+              value={formatMoney(sumAmounts(deposits, currency), currency)}
             />
           ))}
         </RowGroup>
