@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,6 +11,8 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { createAppStore } from './store/createAppStore';
 import { startApp } from './store/startup';
 
+preventAutoHideAsync();
+
 /**
  * @param {object} props
  * @param {import('./hooks/useServices').Services} props.services
@@ -19,7 +22,7 @@ export function App({ services, children }) {
   const [store] = useState(() => createAppStore(services));
 
   useEffect(() => {
-    store.dispatch(startApp());
+    store.dispatch(startApp()).then(() => hideSplashScreen());
   }, [store]);
 
   return (

@@ -1,5 +1,6 @@
 const { withAndroidManifest, withGradleProperties } = require('expo/config-plugins');
 
+const languages = require('./constants/languages.json');
 const { version } = require('./package.json');
 const brand = require('./theme/brand.json');
 
@@ -44,11 +45,12 @@ module.exports = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: './assets/emblem.png', backgroundColor: brand.navy },
   },
   plugins: [
-    'expo-localization',
-    'expo-secure-store',
+    ['expo-localization', { supportedLocales: { ios: Object.keys(languages) } }],
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-web-browser',
     '@react-native-community/datetimepicker',
     ['expo-image-picker', { cameraPermission: false, microphonePermission: false }],

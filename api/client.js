@@ -1,6 +1,6 @@
 import { create } from 'axios';
 
-const REQUEST_TIMEOUT_MS = 30_000;
+export const REQUEST_TIMEOUT_MS = 30_000;
 const REJECTION_STATUSES = [400, 403, 413, 422];
 
 /** A failed request. `code` is the server's ErrorCode, `offline`, `cancelled` or `service_unavailable`. */

@@ -4,7 +4,8 @@ import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useServices } from './useServices';
-import { syncNow, updateConnectivity } from '../store/outbox';
+import { REQUEST_TIMEOUT_MS } from '../api/client';
+import { reconnectAndSync, syncNow, updateConnectivity } from '../store/outbox';
 import { selectUserId } from '../store/sessionSlice';
 
 /** Syncs when a session starts, when the app comes to the foreground and when the phone reconnects. */
@@ -21,6 +22,7 @@ export function useSyncTriggers() {
     NetInfo.configure({
       reachabilityUrl: `${apiUrl}/health`,
       reachabilityTest: async (response) => response.status === 204,
+      reachabilityRequestTimeout: REQUEST_TIMEOUT_MS,
       useNativeReachability: false,
     });
     const unsubscribeFromNetwork = NetInfo.addEventListener(
@@ -29,7 +31,7 @@ export function useSyncTriggers() {
     );
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') {
-        dispatch(syncNow());
+        dispatch(reconnectAndSync());
       }
     });
     dispatch(syncNow());

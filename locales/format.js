@@ -7,6 +7,8 @@ import { getDateTimeFormat, getNumberFormat } from '../utils/intlFormats';
 import { formatCurrency, getExponent } from '../utils/money';
 
 const DATE_STRING_LENGTH = 'YYYY-MM-DD'.length;
+/** Hermes on iOS ignores the `calendar` option, but honours the locale's extension. */
+const GREGORIAN_LOCALE = deviceLocale.replace(/-u(?=-)|$/, '-u-ca-gregory');
 
 /** @param {'' | '+' | '−'} [sign] */
 export function formatMoney(amountMinor, currency, sign = '') {
@@ -41,7 +43,7 @@ function toLocalDateString(dateOrTimestamp) {
 
 /** Both the Date and the formatter use UTC, so no time zone shifts the calendar date. */
 function formatDateFields(dateOrTimestamp, fields) {
-  const format = getDateTimeFormat(deviceLocale, {
+  const format = getDateTimeFormat(GREGORIAN_LOCALE, {
     ...fields,
     calendar: 'gregory',
     timeZone: 'UTC',

@@ -25,7 +25,9 @@ export function getDirection(language = i18n.language) {
 }
 
 export function getDeviceLanguage() {
-  return getLocales().find(({ languageCode }) => languageCode in languages)?.languageCode ?? 'en';
+  // Android's `languageCode` for Indonesian is the obsolete `in`.
+  const codes = getLocales().map(({ languageTag }) => languageTag.split('-')[0]);
+  return codes.find((code) => code in languages) ?? 'en';
 }
 
 /** A first-strong isolate skips nested isolates, and would order a sequence of them left to right. */

@@ -10,9 +10,14 @@ import { toDateString, toLocalDate } from '../utils/dates';
 
 /** The platform's date picker, open while it is mounted. Dates are YYYY-MM-DD. */
 export function DatePicker({ title, value, minimumDate, maximumDate, onPick, onClose }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { colors, mode } = useTheme();
   const [selectedDate, setSelectedDate] = useState(() => toLocalDate(value));
+  // Android's dialog reopens, at its initial date, whenever a handler's identity changes.
+  const [dialogHandlers] = useState(() => ({
+    onValueChange: (event, date) => onPick(toDateString(date)),
+    onDismiss: onClose,
+  }));
   const pickerProps = {
     mode: 'date',
     value: selectedDate,
@@ -21,19 +26,14 @@ export function DatePicker({ title, value, minimumDate, maximumDate, onPick, onC
   };
 
   if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...pickerProps}
-        onValueChange={(event, date) => onPick(toDateString(date))}
-        onDismiss={onClose}
-      />
-    );
+    return <DateTimePicker {...pickerProps} {...dialogHandlers} />;
   }
   return (
     <BottomSheet title={title} onClose={onClose}>
       <DateTimePicker
         {...pickerProps}
         display="inline"
+        locale={i18n.language}
         themeVariant={mode}
         accentColor={colors.primary}
         onValueChange={(event, date) => setSelectedDate(date)}

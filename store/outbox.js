@@ -61,13 +61,21 @@ export const syncNow =
     await syncLoop.requestImmediateCycle();
   };
 
-/** A sync that the user asked for. Unlike `syncNow`, it throws its failure. */
-export const retrySync = () => async (dispatch, getState) => {
+/**
+ * Syncs on any network, whatever NetInfo says of its reachability: Android can report a network as
+ * unreachable for as long as it fails Android's own validation.
+ */
+export const reconnectAndSync = () => async (dispatch, getState) => {
   if (!selectIsOnline(getState())) {
-    // NetInfo reports a restored connection only at its next probe.
-    await NetInfo.refresh();
+    const { isConnected } = await NetInfo.refresh();
+    dispatch(connectivityChanged(isConnected !== false));
   }
   await dispatch(syncNow());
+};
+
+/** A sync that the user asked for. Unlike `syncNow`, it throws its failure. */
+export const retrySync = () => async (dispatch, getState) => {
+  await dispatch(reconnectAndSync());
   const errorCode = selectSyncErrorCode(getState());
   if (errorCode) {
     throw Object.assign(new Error(`sync failed with code ${errorCode}`), { code: errorCode });
@@ -75,11 +83,10 @@ export const retrySync = () => async (dispatch, getState) => {
 };
 
 export const updateConnectivity = (isOnline) => async (dispatch, getState) => {
-  if (isOnline !== selectIsOnline(getState())) {
-    dispatch(connectivityChanged(isOnline));
-    if (isOnline) {
-      await dispatch(syncNow());
-    }
+  const needsSync = selectSyncErrorCode(getState()) !== null || selectHasExhaustedItem(getState());
+  dispatch(connectivityChanged(isOnline));
+  if (isOnline && needsSync) {
+    await dispatch(syncNow());
   }
 };
 

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 
-import { discardExhaustedItem, enqueueOps, syncNow, updateConnectivity } from './outbox';
+import { discardExhaustedItem, enqueueOps, retrySync, syncNow, updateConnectivity } from './outbox';
 import { selectOutbox } from './outboxSlice';
 import { selectActivityEntries } from './selectors/activity';
 import { buildFailure } from '../dev/testing/inMemoryServer';
@@ -136,6 +137,16 @@ describe('retries', () => {
     await exhaustDeposit();
 
     await store.dispatch(syncNow());
+
+    expect(getCommittedAmounts()).toEqual([500_00]);
+  });
+
+  test('a manual retry uses a network that is reported as unreachable', async () => {
+    await store.dispatch(updateConnectivity(false));
+    await saveDeposit(store);
+    NetInfo.refresh.mockResolvedValueOnce({ isConnected: true, isInternetReachable: false });
+
+    await store.dispatch(retrySync());
 
     expect(getCommittedAmounts()).toEqual([500_00]);
   });

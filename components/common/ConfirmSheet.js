@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
@@ -24,10 +25,15 @@ export function ConfirmSheet({
   const [error, setError] = useState(null);
 
   // A toast would be hidden behind the modal.
+  function showError(confirmError) {
+    setError(confirmError);
+    AccessibilityInfo.announceForAccessibility(formatErrorCode(confirmError.code));
+  }
+
   const [confirmAction, isConfirming] = useAsyncAction(async () => {
     await onConfirm();
     onClose();
-  }, setError);
+  }, showError);
 
   function closeUnlessConfirming() {
     if (!isConfirming) {

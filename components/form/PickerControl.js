@@ -57,7 +57,7 @@ function WheelPicker({ label, options, value, onChange, children }) {
 function DialogPicker({ label, options, value, onChange, children }) {
   return (
     <View>
-      <View aria-hidden>{children}</View>
+      {children}
       <Picker
         accessibilityLabel={label}
         prompt={label}
@@ -72,5 +72,6 @@ function DialogPicker({ label, options, value, onChange, children }) {
 }
 
 const styles = StyleSheet.create({
-  transparent: { width: '100%', height: '100%', opacity: 0 },
+  // TalkBack skips a view whose opacity is 0.
+  transparent: { opacity: 0.01 },
 });

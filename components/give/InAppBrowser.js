@@ -80,6 +80,8 @@ function WebPage({ url, onNavigate, onFail }) {
           // On a shared phone, one account's PayPal or Stripe cookies must not reach the next.
           incognito
           aria-label={t('give.paymentPage')}
+          // iOS also checks iframes, such as a captcha's, against this list.
+          originWhitelist={['https://*', 'http://*', 'about:srcdoc']}
           source={{ uri: url }}
           onNavigationStateChange={handleNavigation}
           onLoadEnd={() => setIsLoading(false)}

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 
 import { Screen } from './Screen';
 import { Button } from '../common/Button';
@@ -35,6 +35,9 @@ export function FormScreen({
     return onSubmit(values);
   }
 
+  // iOS has no live regions.
+  const announceErrors = () => AccessibilityInfo.announceForAccessibility(t('form.checkFields'));
+
   const footer = (
     <>
       {Object.keys(errors).length > 0 && (
@@ -46,7 +49,7 @@ export function FormScreen({
         label={submitLabel}
         variant={submitVariant}
         disabledReason={disabledReason}
-        onPress={form.handleSubmit(submitValues)}
+        onPress={form.handleSubmit(submitValues, announceErrors)}
       />
     </>
   );

@@ -36,7 +36,11 @@ export function ScreenFrame({ title, overline, subtitle, headerAction, footer, c
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={isTab ? 0 : -insets.bottom}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
       <ScreenHeader
         title={title}
         overline={overline}

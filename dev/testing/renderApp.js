@@ -58,6 +58,7 @@ export async function selectOption(label, value) {
 }
 
 export async function setOnline(isOnline) {
+  NetInfo.refresh.mockResolvedValue({ isConnected: isOnline });
   const [listener] = NetInfo.addEventListener.mock.lastCall;
   await act(async () => {
     listener({ isConnected: isOnline, isInternetReachable: isOnline });
