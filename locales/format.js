@@ -1,4 +1,4 @@
-import { deviceLocale, i18n, isolateText } from './i18n';
+import { deviceLocale, getDirection, i18n, isolateText } from './i18n';
 import { TRADE_ICONS } from '../constants/trades';
 import { getTodayString, toDateString, toHijriDate } from '../utils/dates';
 import { formatDecimal } from '../utils/decimal';
@@ -104,9 +104,9 @@ export function formatTrade(trade, t = i18n.t) {
   return TRADE_ICONS.has(trade) ? t(`common.trades.${trade}`) : trade;
 }
 
-/** Joins the non-empty parts of a caption. */
+/** Joins the non-empty parts of a caption. In Arabic script, a middle dot would read as a zero. */
 export function joinCaption(...parts) {
-  return parts.filter(Boolean).map(isolateText).join(' · ');
+  return parts.filter(Boolean).map(isolateText).join(getDirection() === 'rtl' ? '، ' : ' · ');
 }
 
 /** Translates an error code. A code from a newer server gets the general message. */
