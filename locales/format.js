@@ -106,7 +106,10 @@ export function formatTrade(trade, t = i18n.t) {
 
 /** Joins the non-empty parts of a caption. In Arabic script, a middle dot would read as a zero. */
 export function joinCaption(...parts) {
-  return parts.filter(Boolean).map(isolateText).join(getDirection() === 'rtl' ? '، ' : ' · ');
+  return parts
+    .filter(Boolean)
+    .map(isolateText)
+    .join(getDirection() === 'rtl' ? '، ' : ' · ');
 }
 
 /** Translates an error code. A code from a newer server gets the general message. */

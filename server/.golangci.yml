@@ -37,9 +37,9 @@ linters:
   exclusions:
     presets: [std-error-handling]
 formatters:
-  enable: [goimports, golines]
+  enable: [gci, golines]
   settings:
-    goimports:
-      local-prefixes: [hirfa]
+    gci:
+      sections: [standard, default, localmodule]
     golines:
       max-len: 120

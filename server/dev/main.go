@@ -11,6 +11,9 @@ import (
 	"syscall"
 	"time"
 
+	"github.com/labstack/echo/v5"
+	"github.com/labstack/echo/v5/middleware"
+
 	"hirfa/dev/clock"
 	"hirfa/dev/devdb"
 	"hirfa/dev/diskstore"
@@ -23,9 +26,6 @@ import (
 	"hirfa/internal/auth"
 	"hirfa/internal/jobs"
 	"hirfa/internal/store"
-
-	"github.com/labstack/echo/v5"
-	"github.com/labstack/echo/v5/middleware"
 )
 
 func main() {

@@ -5,10 +5,10 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/caarlos0/env/v11"
+
 	"hirfa/internal/config"
 	"hirfa/internal/store"
-
-	"github.com/caarlos0/env/v11"
 )
 
 func setReviewerRole(ctx context.Context, email string, isGranted bool) error {

@@ -5,11 +5,11 @@ import (
 	"strings"
 	"testing"
 
-	"hirfa/dev/testserver"
-	"hirfa/internal/domain"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"hirfa/dev/testserver"
+	"hirfa/internal/domain"
 )
 
 func runOperatorCommand(t *testing.T, server *testserver.Server, args ...string) (string, error) {

@@ -9,11 +9,11 @@ import (
 	"testing"
 	"time"
 
-	"hirfa/dev/apiclient"
-	"hirfa/dev/testserver"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"hirfa/dev/apiclient"
+	"hirfa/dev/testserver"
 )
 
 const waitTimeout, pollInterval = time.Minute, 10 * time.Millisecond

@@ -9,9 +9,9 @@ import (
 	"io"
 	"net/http"
 
-	"hirfa/internal/domain"
-
 	"github.com/google/uuid"
+
+	"hirfa/internal/domain"
 )
 
 // Client is one caller. It is anonymous until SignIn.

@@ -6,10 +6,10 @@ import (
 	"strings"
 	"time"
 
+	"github.com/stripe/stripe-go/v85"
+
 	"hirfa/internal/payment"
 	"hirfa/internal/web"
-
-	"github.com/stripe/stripe-go/v85"
 )
 
 const (

@@ -4,10 +4,10 @@ import (
 	"fmt"
 	"net/http"
 
+	"github.com/google/uuid"
+
 	"hirfa/dev/apiclient"
 	"hirfa/internal/domain"
-
-	"github.com/google/uuid"
 )
 
 func (s *seeder) seedGiving(member *apiclient.Client) {

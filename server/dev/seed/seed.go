@@ -8,13 +8,13 @@ import (
 	"net/http/httptest"
 	"time"
 
+	"cloud.google.com/go/civil"
+	"github.com/google/uuid"
+
 	"hirfa/dev/apiclient"
 	"hirfa/dev/clock"
 	"hirfa/internal/domain"
 	"hirfa/internal/store"
-
-	"cloud.google.com/go/civil"
-	"github.com/google/uuid"
 )
 
 // historyDayCount is the age of the oldest seed record.

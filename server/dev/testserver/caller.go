@@ -6,11 +6,11 @@ import (
 	"sync"
 	"testing"
 
-	"hirfa/dev/apiclient"
-	"hirfa/internal/domain"
-
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
+
+	"hirfa/dev/apiclient"
+	"hirfa/internal/domain"
 )
 
 // Caller is an API client whose methods fail the test on an unexpected error.

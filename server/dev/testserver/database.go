@@ -9,9 +9,9 @@ import (
 	"strings"
 	"testing"
 
-	"hirfa/dev/devdb"
-
 	"github.com/stretchr/testify/require"
+
+	"hirfa/dev/devdb"
 )
 
 // CreateDatabase returns the URL of an empty database, on the cluster of DATABASE_URL, that is

@@ -4,12 +4,12 @@ import (
 	"path"
 	"time"
 
-	"hirfa/dev/fakestripe"
-	"hirfa/internal/domain"
-
 	"cloud.google.com/go/civil"
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
+
+	"hirfa/dev/fakestripe"
+	"hirfa/internal/domain"
 )
 
 // GivingFixture is a server with one live project, its reviewer and a donor.

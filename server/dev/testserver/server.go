@@ -7,6 +7,8 @@ import (
 	"net/http/httptest"
 	"testing"
 
+	"github.com/stretchr/testify/require"
+
 	"hirfa/dev/clock"
 	"hirfa/dev/diskstore"
 	"hirfa/dev/fakegoogle"
@@ -15,8 +17,6 @@ import (
 	"hirfa/internal/api"
 	"hirfa/internal/auth"
 	"hirfa/internal/store"
-
-	"github.com/stretchr/testify/require"
 )
 
 // SessionSecret signs the session tokens of every test server.

@@ -3,9 +3,9 @@ package testserver
 import (
 	"time"
 
-	"hirfa/internal/domain"
-
 	"cloud.google.com/go/civil"
+
+	"hirfa/internal/domain"
 )
 
 // NewDepositPayload returns a valid Zakat deposit in USD, dated today.

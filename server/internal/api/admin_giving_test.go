@@ -3,11 +3,11 @@ package api_test
 import (
 	"testing"
 
-	"hirfa/dev/testserver"
-	"hirfa/internal/domain"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"hirfa/dev/testserver"
+	"hirfa/internal/domain"
 )
 
 func newSignupPayload() domain.VolunteerSignupCreatePayload {

@@ -4,14 +4,14 @@ import (
 	"context"
 	"strings"
 
-	"hirfa/internal/auth"
-	"hirfa/internal/domain"
-	"hirfa/internal/store"
-
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
 	echojwt "github.com/labstack/echo-jwt/v5"
 	"github.com/labstack/echo/v5"
+
+	"hirfa/internal/auth"
+	"hirfa/internal/domain"
+	"hirfa/internal/store"
 )
 
 type userIDKey struct{}

@@ -4,15 +4,15 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
 	"hirfa/dev/devdb"
 	"hirfa/dev/testserver"
 	"hirfa/internal/api"
 	"hirfa/internal/auth"
 	"hirfa/internal/domain"
-
-	"github.com/getkin/kin-openapi/openapi3"
-	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 )
 
 func loadSpec(t *testing.T) *openapi3.T {

@@ -7,12 +7,12 @@ import (
 	"strings"
 	"testing"
 
-	"hirfa/dev/testserver"
-	"hirfa/internal/domain"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"github.com/stripe/stripe-go/v85"
+
+	"hirfa/dev/testserver"
+	"hirfa/internal/domain"
 )
 
 func startGiving(t *testing.T) testserver.GivingFixture {

@@ -3,12 +3,12 @@ package api_test
 import (
 	"testing"
 
-	"hirfa/dev/testserver"
-	"hirfa/internal/domain"
-
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"hirfa/dev/testserver"
+	"hirfa/internal/domain"
 )
 
 func TestRecordedDonationsMayExceedGoal(t *testing.T) {

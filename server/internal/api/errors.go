@@ -7,10 +7,10 @@ import (
 	"net/http"
 	"strings"
 
-	"hirfa/internal/domain"
-
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/labstack/echo/v5"
+
+	"hirfa/internal/domain"
 )
 
 // dataExceptionClass starts the SQLSTATE of a value that PostgreSQL cannot take, such as text

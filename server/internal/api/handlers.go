@@ -4,9 +4,9 @@ import (
 	"context"
 	"errors"
 
-	"hirfa/internal/domain"
-
 	"github.com/getkin/kin-openapi/openapi3"
+
+	"hirfa/internal/domain"
 )
 
 // handlers implements StrictServerInterface.

@@ -5,11 +5,11 @@ import (
 	"strings"
 	"testing"
 
-	"hirfa/dev/testserver"
-	"hirfa/internal/domain"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"hirfa/dev/testserver"
+	"hirfa/internal/domain"
 )
 
 const pngSignature = "\x89PNG\r\n\x1a\n"

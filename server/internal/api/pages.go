@@ -4,9 +4,9 @@ import (
 	"context"
 	"net/http"
 
-	"hirfa/internal/web"
-
 	"github.com/labstack/echo/v5"
+
+	"hirfa/internal/web"
 )
 
 func (h *handlers) GetCheckoutSuccessPage(

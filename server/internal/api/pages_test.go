@@ -4,11 +4,11 @@ import (
 	"net/http"
 	"testing"
 
-	"hirfa/dev/testserver"
-	"hirfa/internal/domain"
-
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+
+	"hirfa/dev/testserver"
+	"hirfa/internal/domain"
 )
 
 func getProjectPage(giving testserver.GivingFixture) string {

@@ -3,10 +3,10 @@ package api_test
 import (
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+
 	"hirfa/dev/testserver"
 	"hirfa/internal/domain"
-
-	"github.com/stretchr/testify/assert"
 )
 
 func newProjectUpdate(project domain.Project) domain.ProjectUpdatePayload {

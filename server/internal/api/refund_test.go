@@ -5,10 +5,10 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+
 	"hirfa/dev/fakestripe"
 	"hirfa/dev/testserver"
-
-	"github.com/stretchr/testify/assert"
 )
 
 func sendRefund(giving testserver.GivingFixture, session fakestripe.Session, cumulativeAmount int64) int {

@@ -7,14 +7,14 @@ import (
 	"net/http"
 	"strings"
 
-	"hirfa/internal/domain"
-
 	"cloud.google.com/go/civil"
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/google/uuid"
 	"github.com/labstack/echo/v5"
 	validator "github.com/oapi-codegen/echo-v5-middleware"
+
+	"hirfa/internal/domain"
 )
 
 const minYear = 1900

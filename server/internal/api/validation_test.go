@@ -7,13 +7,13 @@ import (
 	"strings"
 	"testing"
 
-	"hirfa/dev/testserver"
-	"hirfa/internal/domain"
-
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"hirfa/dev/testserver"
+	"hirfa/internal/domain"
 )
 
 var extremeJSONValues = []string{

@@ -5,14 +5,14 @@ import (
 	"testing"
 	"time"
 
-	"hirfa/dev/fakestripe"
-	"hirfa/dev/testserver"
-	"hirfa/internal/domain"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"github.com/stripe/stripe-go/v85"
 	"github.com/stripe/stripe-go/v85/webhook"
+
+	"hirfa/dev/fakestripe"
+	"hirfa/dev/testserver"
+	"hirfa/internal/domain"
 )
 
 const (

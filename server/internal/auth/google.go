@@ -9,10 +9,10 @@ import (
 	"slices"
 	"time"
 
-	"hirfa/internal/domain"
-
 	"google.golang.org/api/idtoken"
 	"google.golang.org/api/option"
+
+	"hirfa/internal/domain"
 )
 
 const keyDownloadTimeout = 5 * time.Second

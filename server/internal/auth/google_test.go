@@ -13,12 +13,12 @@ import (
 	"testing"
 	"time"
 
-	"hirfa/internal/auth"
-	"hirfa/internal/domain"
-
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"hirfa/internal/auth"
+	"hirfa/internal/domain"
 )
 
 // keyEndpoint answers the download of Google's keys without a network.

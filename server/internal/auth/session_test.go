@@ -4,13 +4,13 @@ import (
 	"testing"
 	"time"
 
-	"hirfa/dev/clock"
-	"hirfa/internal/auth"
-
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"hirfa/dev/clock"
+	"hirfa/internal/auth"
 )
 
 const sessionSecret = "session-secret"

@@ -4,9 +4,9 @@ import (
 	"strings"
 	"testing"
 
-	"hirfa/internal/domain"
-
 	"github.com/stretchr/testify/assert"
+
+	"hirfa/internal/domain"
 )
 
 func TestProjectAcceptsPaypalHosts(t *testing.T) {

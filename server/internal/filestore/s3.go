@@ -8,12 +8,12 @@ import (
 	"io"
 	"io/fs"
 
-	"hirfa/internal/config"
-
 	"github.com/aws/aws-sdk-go-v2/aws"
 	"github.com/aws/aws-sdk-go-v2/credentials"
 	"github.com/aws/aws-sdk-go-v2/service/s3"
 	"github.com/aws/aws-sdk-go-v2/service/s3/types"
+
+	"hirfa/internal/config"
 )
 
 // S3 is one private bucket.

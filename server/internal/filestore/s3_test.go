@@ -5,13 +5,13 @@ import (
 	"net/http/httptest"
 	"testing"
 
-	"hirfa/internal/config"
-	"hirfa/internal/filestore"
-
 	"github.com/johannesboyne/gofakes3"
 	"github.com/johannesboyne/gofakes3/backend/s3mem"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"hirfa/internal/config"
+	"hirfa/internal/filestore"
 )
 
 const existingBucket = "images"

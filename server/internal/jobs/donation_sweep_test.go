@@ -6,12 +6,12 @@ import (
 	"testing"
 	"time"
 
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
 	"hirfa/dev/testserver"
 	"hirfa/internal/domain"
 	"hirfa/internal/jobs"
-
-	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 )
 
 func startSweep(t *testing.T) (testserver.GivingFixture, jobs.Runner) {

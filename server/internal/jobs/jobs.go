@@ -6,11 +6,11 @@ import (
 	"log/slog"
 	"time"
 
+	"github.com/robfig/cron/v3"
+
 	"hirfa/internal/domain"
 	"hirfa/internal/payment"
 	"hirfa/internal/store"
-
-	"github.com/robfig/cron/v3"
 )
 
 const (

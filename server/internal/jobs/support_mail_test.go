@@ -6,12 +6,12 @@ import (
 	"sync"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
 	"hirfa/dev/testserver"
 	"hirfa/internal/domain"
 	"hirfa/internal/jobs"
-
-	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 )
 
 type recordingMailer struct {

@@ -6,10 +6,10 @@ import (
 	"errors"
 	"fmt"
 
+	gomail "github.com/wneessen/go-mail"
+
 	"hirfa/internal/config"
 	"hirfa/internal/domain"
-
-	gomail "github.com/wneessen/go-mail"
 )
 
 const implicitTLSPort = 465

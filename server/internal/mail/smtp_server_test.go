@@ -8,14 +8,14 @@ import (
 	"net/http/httptest"
 	"testing"
 
-	"hirfa/internal/config"
-	"hirfa/internal/domain"
-	"hirfa/internal/mail"
-
 	"github.com/emersion/go-sasl"
 	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/require"
 	gomail "github.com/wneessen/go-mail"
+
+	"hirfa/internal/config"
+	"hirfa/internal/domain"
+	"hirfa/internal/mail"
 )
 
 const smtpUsername, smtpPassword = "hirfa", "password"

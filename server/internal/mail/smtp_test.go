@@ -7,11 +7,11 @@ import (
 	"strings"
 	"testing"
 
-	"hirfa/internal/domain"
-
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"hirfa/internal/domain"
 )
 
 func newSupportMessage(subject, body string) domain.AdminSupportMessage {

@@ -10,10 +10,10 @@ import (
 	"strings"
 	"time"
 
+	"github.com/stripe/stripe-go/v85"
+
 	"hirfa/internal/config"
 	"hirfa/internal/domain"
-
-	"github.com/stripe/stripe-go/v85"
 )
 
 const attemptTimeout = 8 * time.Second

@@ -5,11 +5,6 @@ import (
 	"net/http/httptest"
 	"testing"
 
-	"hirfa/dev/fakestripe"
-	"hirfa/internal/config"
-	"hirfa/internal/domain"
-	"hirfa/internal/payment"
-
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -17,6 +12,11 @@ import (
 	"github.com/stripe/stripe-go/v85/webhook"
 	"github.com/stripe/stripe-mock/embedded"
 	stripemock "github.com/stripe/stripe-mock/server"
+
+	"hirfa/dev/fakestripe"
+	"hirfa/internal/config"
+	"hirfa/internal/domain"
+	"hirfa/internal/payment"
 )
 
 // newMockClient returns the production client, pointed at Stripe's own mock. That mock validates

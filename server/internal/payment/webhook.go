@@ -4,10 +4,10 @@ import (
 	"context"
 	"encoding/json"
 
-	"hirfa/internal/domain"
-
 	"github.com/stripe/stripe-go/v85"
 	"github.com/stripe/stripe-go/v85/webhook"
+
+	"hirfa/internal/domain"
 )
 
 // ParseEvent verifies a webhook's signature and returns the payment that the event reports, or nil

@@ -1,9 +1,9 @@
 package store
 
 import (
-	"hirfa/internal/domain"
-
 	"github.com/google/uuid"
+
+	"hirfa/internal/domain"
 )
 
 // appendAuditEntry completes entry with an id, the actor and the time, and inserts it.

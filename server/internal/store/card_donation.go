@@ -5,11 +5,11 @@ import (
 	"encoding/json"
 	"errors"
 
-	"hirfa/internal/domain"
-
 	"cloud.google.com/go/civil"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"hirfa/internal/domain"
 )
 
 // checkoutOp names a checkout in idempotency_keys. POST /ops does not accept it.

@@ -3,10 +3,10 @@ package store
 import (
 	"context"
 
-	"hirfa/internal/domain"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"hirfa/internal/domain"
 )
 
 func (tx *transaction) recordDonation(payload domain.DonationRecordPayload) (*domain.Donation, error) {

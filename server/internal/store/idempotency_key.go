@@ -3,10 +3,10 @@ package store
 import (
 	"cmp"
 
-	"hirfa/internal/domain"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"hirfa/internal/domain"
 )
 
 type idempotencyKey struct {

@@ -6,10 +6,10 @@ import (
 	"encoding/json"
 	"errors"
 
-	"hirfa/internal/domain"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"hirfa/internal/domain"
 )
 
 // anyRole marks an op that every signed-in user may send.

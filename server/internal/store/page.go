@@ -4,10 +4,10 @@ import (
 	"fmt"
 	"time"
 
-	"hirfa/internal/domain"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"hirfa/internal/domain"
 )
 
 const adminPageSize = 30

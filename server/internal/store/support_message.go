@@ -4,10 +4,10 @@ import (
 	"context"
 	"time"
 
-	"hirfa/internal/domain"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"hirfa/internal/domain"
 )
 
 func (tx *transaction) createSupportMessage(

@@ -6,10 +6,10 @@ import (
 	"database/sql"
 	"strings"
 
-	"hirfa/internal/domain"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"hirfa/internal/domain"
 )
 
 const syncPageSize = 500

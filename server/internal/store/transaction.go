@@ -7,11 +7,11 @@ import (
 	"reflect"
 	"time"
 
-	"hirfa/internal/domain"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
+
+	"hirfa/internal/domain"
 )
 
 // ledgerLock is a call that takes the advisory lock with which every write starts. It is taken

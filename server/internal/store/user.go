@@ -5,10 +5,10 @@ import (
 	"errors"
 	"slices"
 
-	"hirfa/internal/domain"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"hirfa/internal/domain"
 )
 
 // FindOrCreateUser returns the user with identity's subject, and whether it was just created.

@@ -3,9 +3,9 @@ package store
 import (
 	"context"
 
-	"hirfa/internal/domain"
-
 	"github.com/google/uuid"
+
+	"hirfa/internal/domain"
 )
 
 func (tx *transaction) createVolunteerSignup(

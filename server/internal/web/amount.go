@@ -3,10 +3,10 @@ package web
 import (
 	"strings"
 
-	"hirfa/internal/domain"
-
 	"golang.org/x/text/language"
 	"golang.org/x/text/message"
+
+	"hirfa/internal/domain"
 )
 
 // formatAmount returns an amount such as "USD 1,250.00", with a no-break space.
