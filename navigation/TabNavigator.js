@@ -32,7 +32,7 @@ export function TabNavigator() {
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: styles.label,
+        tabBarLabelStyle: [styles.label, isReviewer && styles.smallLabel],
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
@@ -90,4 +90,5 @@ function buildOptions(title, icon) {
 
 const styles = StyleSheet.create({
   label: { marginHorizontal: -3, maxWidth: 80, fontSize: 11, lineHeight: 17, fontWeight: '600' },
+  smallLabel: { fontSize: 10 },
 });
