@@ -13,6 +13,8 @@ const createProject = (platform, testPathIgnorePatterns) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  // Each test file loads the whole app, and a worker's heap grows with every one.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('android', []),
     // Code with no user interface does not depend on the platform.
