@@ -66,6 +66,18 @@ func TestDepositCannotLinkBankAccountOfOtherUser(t *testing.T) {
 	assert.Equal(t, domain.ErrorCodeNotFound, member.TryOp("deposit.create", payload))
 }
 
+func TestDepositFromDeletedBankAccountIsRecordedUnlinked(t *testing.T) {
+	t.Parallel()
+	member := testserver.Start(t).CreateUser(domain.RoleMember)
+	payload := testserver.NewDepositPayload(500_00)
+	payload.BankAccountID = new(member.RequireOp("bankAccount.create", testserver.NewBankAccountPayload()))
+	member.RequireOp("bankAccount.delete", testserver.NewIDPayload(*payload.BankAccountID))
+
+	deposit := testserver.ExecuteOp[domain.Deposit](member, "deposit.create", payload)
+
+	assert.Nil(t, deposit.BankAccountID)
+}
+
 func TestBankAccountDeletionUnlinksDeposit(t *testing.T) {
 	t.Parallel()
 	member := testserver.Start(t).CreateUser(domain.RoleMember)

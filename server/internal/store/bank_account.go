@@ -1,6 +1,10 @@
 package store
 
-import "hirfa/internal/domain"
+import (
+	"github.com/google/uuid"
+
+	"hirfa/internal/domain"
+)
 
 func (tx *transaction) createBankAccount(payload domain.BankAccountCreatePayload) (*domain.BankAccount, error) {
 	account := &domain.BankAccount{
@@ -25,4 +29,25 @@ func (tx *transaction) deleteBankAccount(payload domain.RecordIDPayload) (*domai
 		return nil, err
 	}
 	return nil, tx.insertTombstone("bankAccounts", account.ID, &account.UserID)
+}
+
+// resolveBankAccountID locks the actor's bank account with id. It returns nil for one that the actor
+// has deleted, so that a deposit queued on another phone is still recorded.
+func (tx *transaction) resolveBankAccountID(id *uuid.UUID) (*uuid.UUID, error) {
+	if id == nil {
+		return nil, nil
+	}
+	_, err := lockOwnRecord[domain.BankAccount](tx, *id)
+	if domain.GetErrorCode(err) != domain.ErrorCodeNotFound {
+		return id, err
+	}
+	var tombstoneCount int64
+	query := tx.db.Table("deletions").Where("id = ? AND owner_id = ? AND entity = 'bankAccounts'", *id, tx.actor.ID)
+	if err := query.Count(&tombstoneCount).Error; err != nil {
+		return nil, err
+	}
+	if tombstoneCount == 0 {
+		return nil, err
+	}
+	return nil, nil
 }

@@ -6,17 +6,16 @@ func (tx *transaction) createDeposit(payload domain.DepositCreatePayload) (*doma
 	if err := payload.Validate(tx.now); err != nil {
 		return nil, err
 	}
-	if payload.BankAccountID != nil {
-		if _, err := lockOwnRecord[domain.BankAccount](tx, *payload.BankAccountID); err != nil {
-			return nil, err
-		}
+	bankAccountID, err := tx.resolveBankAccountID(payload.BankAccountID)
+	if err != nil {
+		return nil, err
 	}
 
 	deposit := &domain.Deposit{
 		ID:            tx.clientID,
 		ClientID:      tx.clientID,
 		UserID:        tx.actor.ID,
-		BankAccountID: payload.BankAccountID,
+		BankAccountID: bankAccountID,
 		Kind:          payload.Kind,
 		AmountMinor:   payload.AmountMinor,
 		Currency:      payload.Currency,
