@@ -1,10 +1,9 @@
-import { sumAmounts } from '../../utils/totals';
+import { calculateWallet } from '../../utils/wallet';
 
 /** A deposit that was queued before allocation may have been rejected since. */
 function isCoveredByBalance({ deposits, allocations }, { amountMinor, currency }) {
-  const credits = Object.values(deposits).filter(({ status }) => status !== 'rejected');
-  const debits = Object.values(allocations).filter(({ status }) => status === 'active');
-  return amountMinor <= sumAmounts(credits, currency) - sumAmounts(debits, currency);
+  const wallet = calculateWallet(Object.values(deposits), Object.values(allocations), currency);
+  return amountMinor <= wallet.availableMinor;
 }
 
 function changeFunding(view, programId, deltaMinor) {

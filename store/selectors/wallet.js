@@ -3,16 +3,8 @@ import { createSelector } from '@reduxjs/toolkit';
 import { createListSelector } from './records';
 import { selectUser } from './user';
 import { sortNewestFirst } from '../../utils/sort';
-
-/**
- * @typedef {object} Wallet The totals of one currency. Currencies are never added together.
- * @property {string} currency
- * @property {number} zakatMinor
- * @property {number} sadaqahMinor
- * @property {number} depositedMinor
- * @property {number} allocatedMinor
- * @property {number} availableMinor
- */
+import { listCurrencies } from '../../utils/totals';
+import { calculateWallet, isActiveAllocation, isCountedDeposit } from '../../utils/wallet';
 
 export const selectDeposits = createListSelector('deposits');
 const selectAllocations = createListSelector('allocations');
@@ -22,46 +14,22 @@ export const selectBankAccounts = createSelector([createListSelector('bankAccoun
 );
 
 export const selectActiveAllocations = createSelector([selectAllocations], (allocations) =>
-  allocations.filter((allocation) => allocation.status === 'active'),
+  allocations.filter(isActiveAllocation),
 );
 
 /**
  * A wallet per currency in use, the user's preferred currency first.
  *
- * @type {(state: object) => Wallet[]}
+ * @type {(state: object) => import('../../utils/wallet').Wallet[]}
  */
 export const selectWallets = createSelector(
   [selectDeposits, selectActiveAllocations, (state) => selectUser(state)?.currency],
   (deposits, allocations, preferredCurrency) => {
-    const totalsByCurrency = {};
-    const getTotals = (currency) =>
-      (totalsByCurrency[currency] ??= { zakat: 0, sadaqah: 0, allocated: 0 });
-
-    for (const deposit of deposits) {
-      if (deposit.status !== 'rejected') {
-        getTotals(deposit.currency)[deposit.kind] += deposit.amountMinor;
-      }
-    }
-    for (const allocation of allocations) {
-      getTotals(allocation.currency).allocated += allocation.amountMinor;
-    }
-
-    const otherCurrencies = Object.keys(totalsByCurrency)
-      .filter((currency) => currency !== preferredCurrency)
-      .sort();
-    const showsPreferred = preferredCurrency in totalsByCurrency || otherCurrencies.length === 0;
+    const currencies = listCurrencies([...deposits.filter(isCountedDeposit), ...allocations]);
+    const otherCurrencies = currencies.filter((currency) => currency !== preferredCurrency);
+    const showsPreferred = currencies.includes(preferredCurrency) || otherCurrencies.length === 0;
     return (showsPreferred ? [preferredCurrency, ...otherCurrencies] : otherCurrencies).map(
-      (currency) => {
-        const { zakat, sadaqah, allocated } = getTotals(currency);
-        return {
-          currency,
-          zakatMinor: zakat,
-          sadaqahMinor: sadaqah,
-          depositedMinor: zakat + sadaqah,
-          allocatedMinor: allocated,
-          availableMinor: zakat + sadaqah - allocated,
-        };
-      },
+      (currency) => calculateWallet(deposits, allocations, currency),
     );
   },
 );
