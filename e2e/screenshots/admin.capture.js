@@ -103,6 +103,12 @@ adminTest('programs', async ({ app, captureScreen }) => {
   await app.goBack();
   await app.pressText(t('accounting.disbursements.reverse'));
   await captureScreen('program-payment-reversal');
+  await app.goBack();
+  await app.pressButton(t('accounting.disbursements.record'));
+  await app.fillField(t('form.amount'), '100');
+  await app.page.route('**/ops', (route) => route.abort());
+  await app.pressSubmitButton();
+  await captureScreen('program-payment-unconfirmed');
 });
 
 adminTest('projects', async ({ app, captureScreen }) => {

@@ -9,8 +9,6 @@ import {
   sendCheckoutEvent,
 } from '../support/givingSteps';
 
-const pressSubmitButton = (app) => app.page.getByRole('button').last().click();
-
 test.beforeEach(({ context }) => interceptExternalRequests(context));
 
 test('card payment', async ({ app, captureScreen }) => {
@@ -34,10 +32,10 @@ test('card payment', async ({ app, captureScreen }) => {
     (route) => route.fulfill({ status: 503, json: { code: 'payment_unavailable' } }),
     { times: 1 },
   );
-  await pressSubmitButton(app);
+  await app.pressSubmitButton();
   await app.getByText(t('errors.payment_unavailable')).waitFor();
   await captureScreen('give-card-error');
-  await pressSubmitButton(app);
+  await app.pressSubmitButton();
   await getCheckoutFrame(app).getByLabel('Card number').waitFor();
   await captureScreen('give-checkout');
   await app.goBack();
@@ -66,7 +64,7 @@ test('PayPal, then a record made offline', async ({ app, captureScreen }) => {
   await app.fillField(t('form.amount'), '10000000');
   await captureScreen('give-record');
   await app.setOffline(true);
-  await pressSubmitButton(app);
+  await app.pressSubmitButton();
   await app.getByText(t('sync.notSynced')).scrollIntoViewIfNeeded();
   await captureScreen('give-project-offline');
   await app.pressText(t('sync.notSynced'));
@@ -87,9 +85,9 @@ test('new donor who volunteers', async ({ app, server, captureScreen }) => {
     t('give.volunteer.availabilityPlaceholder'),
   );
   await app.fillField(t('form.phone'), '202');
-  await pressSubmitButton(app);
+  await app.pressSubmitButton();
   await captureScreen('give-volunteer-error');
   await app.fillField(t('form.phone'), '202 555 0143');
-  await pressSubmitButton(app);
+  await app.pressSubmitButton();
   await captureScreen('give-volunteer-signups');
 });

@@ -1,7 +1,6 @@
 import { test } from './fixtures';
-import { createUser } from '../support/apiUser';
+import { createUser, signInThroughApi } from '../support/apiUser';
 
-const pressSubmitButton = (app) => app.page.getByRole('button').last().click();
 const pressConfirmButton = (app) => app.page.getByRole('dialog').getByRole('button').nth(1).click();
 
 test('wallet with records', async ({ app, captureScreen }) => {
@@ -71,6 +70,26 @@ test('empty wallet, then the largest deposit offline', async ({ app, server, cap
   await app.fillField(t('form.amount'), '10000000');
   await captureScreen('wallet-deposit');
   await app.setOffline(true);
-  await pressSubmitButton(app);
+  await app.pressSubmitButton();
   await captureScreen('wallet-home-offline');
+  await app.openTab('settings');
+  await app.pressText(t('sync.title'));
+  await captureScreen('wallet-sync-pending');
+});
+
+test('deposit that a reviewer corrected', async ({ app, server, captureScreen }) => {
+  const member = await createUser(server, 'Maryam', 'member');
+  const { id } = await member.sendOp('deposit.create', {
+    kind: 'zakat',
+    amountMinor: 500_00,
+    currency: 'USD',
+    date: '2025-01-08',
+  });
+  const reviewer = await signInThroughApi(server, 'reviewer');
+  await reviewer.sendOp('deposit.review', { id, decision: 'approved', amountMinor: 50_00 });
+  await app.launchAs('Maryam');
+  await app.openTab('activity');
+  await captureScreen('wallet-activity-corrected');
+  await app.pressText(app.t('activity.deposit.create.zakat'));
+  await captureScreen('wallet-deposit-corrected');
 });

@@ -82,6 +82,11 @@ export class AppDriver {
     return this.press(this.getByRole('button', name));
   }
 
+  /** Presses the footer's last button, whose label may hold a localized amount. */
+  pressSubmitButton() {
+    return this.press(this.page.getByRole('button').last());
+  }
+
   pressSheetButton(name) {
     return this.press(this.page.getByRole('dialog').getByRole('button', { name, exact: true }));
   }
