@@ -5,17 +5,17 @@ import { tones } from './tokens';
 
 const MINIMUM_CONTRAST = 4.5;
 
-const combine = (foregrounds, backgrounds) =>
+const buildColorPairs = (foregrounds, backgrounds) =>
   foregrounds.flatMap((foreground) =>
     backgrounds.map((background) => ({ foreground, background })),
   );
 
 const COLOR_PAIRS = [
-  ...combine(
+  ...buildColorPairs(
     ['text', 'textMuted', 'primary', 'success', 'warning', 'danger'],
     ['background', 'surface', 'primaryTint'],
   ),
-  ...combine(['onHero', 'onHeroMuted', 'accent'], ['heroStart', 'heroEnd']),
+  ...buildColorPairs(['onHero', 'onHeroMuted', 'accent'], ['heroStart', 'heroEnd']),
   ...Object.values(tones),
 ];
 

@@ -27,7 +27,7 @@ func (p ProgramUpdatePayload) GetDetails() ProgramCreatePayload {
 
 // SetDetails applies the program editor's form.
 func (p *Program) SetDetails(details ProgramCreatePayload) error {
-	if err := cmp.Or(p.checkEditable(details), details.validate()); err != nil {
+	if err := cmp.Or(p.checkEditable(details), details.validateDetails()); err != nil {
 		return err
 	}
 	p.Title = details.Title
@@ -48,7 +48,7 @@ func (p *Program) SetDetails(details ProgramCreatePayload) error {
 	return nil
 }
 
-func (p ProgramCreatePayload) validate() error {
+func (p ProgramCreatePayload) validateDetails() error {
 	if p.EndDate.Before(p.StartDate) {
 		return FieldErrorf(ErrorCodeInvalidDateRange, "endDate", "%s is before startDate %s", p.EndDate, p.StartDate)
 	}
