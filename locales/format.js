@@ -1,3 +1,5 @@
+import { formatIncompletePhoneNumber } from 'libphonenumber-js/max';
+
 import { deviceLocale, getDirection, i18n, isolateText } from './i18n';
 import { TRADE_ICONS } from '../constants/trades';
 import { getTodayString, toDateString, toHijriDate } from '../utils/dates';
@@ -94,6 +96,10 @@ export function formatMaskedAccount(last4) {
 /** @param {import('../api/schema').components['schemas']['BankAccount']} account */
 export function formatBankAccount({ bankName, last4 }) {
   return `${isolateText(bankName)} ${formatMaskedAccount(last4)}`;
+}
+
+export function formatPhoneNumber(phoneE164) {
+  return isolateText(formatIncompletePhoneNumber(phoneE164));
 }
 
 export function formatCountry(country) {

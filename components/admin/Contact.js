@@ -1,7 +1,7 @@
-import { formatIncompletePhoneNumber } from 'libphonenumber-js/max';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
+import { formatPhoneNumber } from '../../locales/format';
 import { i18n, isolateText } from '../../locales/i18n';
 import { Avatar } from '../common/Avatar';
 import { Button, ButtonRow } from '../common/Button';
@@ -47,13 +47,13 @@ export function ContactActions({ user: { email }, phoneE164, mailSubject }) {
     phoneE164 && {
       icon: 'call-outline',
       label: t('admin.contact.call'),
-      address: formatIncompletePhoneNumber(phoneE164),
+      address: formatPhoneNumber(phoneE164),
       url: `tel:${phoneE164}`,
     },
     email && {
       icon: 'mail-outline',
       label: t('admin.contact.email'),
-      address: email,
+      address: isolateText(email),
       url: buildMailUrl(email, mailSubject ?? t('common.appName')),
     },
   ].filter(Boolean);
@@ -63,7 +63,7 @@ export function ContactActions({ user: { email }, phoneE164, mailSubject }) {
       <>
         <Column gap="xs">
           {channels.map(({ icon, address }) => (
-            <IconCaption key={icon} icon={icon} text={isolateText(address)} />
+            <IconCaption key={icon} icon={icon} text={address} />
           ))}
         </Column>
         <ButtonRow>

@@ -35,7 +35,7 @@ export function QueueTiles({ counts }) {
         return (
           <Touchable
             key={entity}
-            accessibilityRole="button"
+            role="button"
             aria-label={`${title}: ${formatCount(count)}`}
             onPress={() => navigation.navigate(routeName)}
             style={[styles.tile, { flexBasis }]}

@@ -1,8 +1,13 @@
-import { formatIncompletePhoneNumber } from 'libphonenumber-js/max';
 import { useTranslation } from 'react-i18next';
 
 import { getTradeIcon } from '../../constants/trades';
-import { formatMoney, formatNumber, formatTrade, joinCaption } from '../../locales/format';
+import {
+  formatMoney,
+  formatNumber,
+  formatTrade,
+  joinCaption,
+  formatPhoneNumber,
+} from '../../locales/format';
 import { isolateText } from '../../locales/i18n';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
@@ -44,7 +49,7 @@ export function ApplicationSummary({ answers }) {
         />
         <ListRow
           icon="call-outline"
-          title={isolateText(formatIncompletePhoneNumber(answers.phoneE164) || t('form.none'))}
+          title={formatPhoneNumber(answers.phoneE164) || t('form.none')}
           caption={t('form.phone')}
         />
       </RowGroup>

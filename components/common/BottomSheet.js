@@ -19,7 +19,7 @@ export function BottomSheet({ title, onClose, children }) {
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
         <Touchable
-          accessibilityRole="button"
+          role="button"
           aria-label={t('common.close')}
           onPress={onClose}
           style={styles.backdrop}

@@ -49,7 +49,7 @@ export function Button({
   return (
     <Column gap="sm">
       <Touchable
-        accessibilityRole="button"
+        role="button"
         aria-label={label}
         aria-busy={isBusy}
         isDisabled={isDisabled}

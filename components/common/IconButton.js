@@ -9,12 +9,7 @@ import { sizes } from '../../theme/tokens';
 export function IconButton({ label, icon, tone, onPress }) {
   const [handlePress] = useAsyncAction(() => onPress(), showErrorToast);
   return (
-    <Touchable
-      accessibilityRole="button"
-      aria-label={label}
-      onPress={handlePress}
-      style={styles.button}
-    >
+    <Touchable role="button" aria-label={label} onPress={handlePress} style={styles.button}>
       <IconTile icon={icon} tone={tone} />
     </Touchable>
   );

@@ -23,7 +23,7 @@ export function SearchBar({ label, value, onChange }) {
       />
       {value !== '' && (
         <Touchable
-          accessibilityRole="button"
+          role="button"
           aria-label={t('common.clearSearch')}
           onPress={() => onChange('')}
           style={styles.clearButton}

@@ -13,7 +13,7 @@ export function SectionHeader({ title, actionLabel, onAction }) {
       </Text>
       {onAction && (
         <Touchable
-          accessibilityRole="button"
+          role="button"
           aria-label={`${actionLabel}: ${title}`}
           onPress={onAction}
           style={styles.action}

@@ -24,12 +24,7 @@ export function EnrollmentHeader({ enrollment, program, isExpanded, onPress }) {
   const hasProgress = isSeated(enrollment);
 
   return (
-    <Touchable
-      accessibilityRole="button"
-      aria-expanded={isExpanded}
-      onPress={onPress}
-      style={styles.header}
-    >
+    <Touchable role="button" aria-expanded={isExpanded} onPress={onPress} style={styles.header}>
       <Row gap="sm">
         <Avatar name={enrollment.traineeName} />
         <Column isFlexible>

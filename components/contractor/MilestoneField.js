@@ -22,7 +22,7 @@ export function MilestoneField({ index, milestoneCount, onMove, onRemove }) {
     <View style={styles.controls}>
       {onRemove && (
         <Touchable
-          accessibilityRole="button"
+          role="button"
           aria-label={t('contractor.editor.removeMilestone', { position })}
           onPress={onRemove}
           style={styles.control}
@@ -67,7 +67,7 @@ function DragHandle({ index, milestoneCount, onMove }) {
   return (
     <>
       <Touchable
-        accessibilityRole="button"
+        role="button"
         aria-label={label}
         accessibilityActions={moves.map((move) => ({ name: move.name, label: move.label }))}
         onAccessibilityAction={({ nativeEvent }) => applyMove(nativeEvent.actionName)}

@@ -19,7 +19,7 @@ export function OwnProgramCard({ program }) {
   return (
     <RowGroup>
       <Touchable
-        accessibilityRole="button"
+        role="button"
         onPress={() => navigation.navigate('ManageProgram', { programId: program.id })}
         style={styles.summary}
       >

@@ -1,8 +1,7 @@
-import { formatIncompletePhoneNumber } from 'libphonenumber-js/max';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { isolateText } from '../../locales/i18n';
+import { formatPhoneNumber } from '../../locales/format';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Layout';
 import { Summary } from '../common/ListRow';
@@ -11,7 +10,7 @@ export function TraineeContact({ phoneE164 }) {
   const { t } = useTranslation();
   return (
     <Summary
-      title={isolateText(formatIncompletePhoneNumber(phoneE164))}
+      title={formatPhoneNumber(phoneE164)}
       caption={t('form.phone')}
       trailing={
         <Row gap="xs">

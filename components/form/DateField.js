@@ -26,7 +26,7 @@ export function DateField({ name, label, hint, minimumDate, maximumDate, validat
   return (
     <Field label={label} hint={hint} error={error}>
       <Touchable
-        accessibilityRole="button"
+        role="button"
         aria-label={label}
         aria-valuetext={text}
         onPress={() => setIsOpen(true)}

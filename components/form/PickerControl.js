@@ -29,7 +29,7 @@ function WheelPicker({ label, options, value, onChange, children }) {
   return (
     <>
       <Touchable
-        accessibilityRole="button"
+        role="button"
         aria-label={label}
         aria-valuetext={selectedLabel}
         onPress={() => setIsOpen(true)}

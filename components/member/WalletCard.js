@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { DEPOSIT_KIND_ICONS } from '../../constants/deposits';
+import { DepositKindTotals } from './DepositKindTotals';
 import { formatMoney } from '../../locales/format';
 import { Button, ButtonRow } from '../common/Button';
 import { Card } from '../common/Card';
 import { Hero } from '../common/Hero';
 import { HeroAmount } from '../common/HeroAmount';
-import { IconCaption } from '../common/IconCaption';
-import { Row } from '../common/Layout';
 import { Summary } from '../common/ListRow';
 import { StatStrip } from '../common/StatStrip';
 
-/** @param {{wallet: import('../../store/selectors/wallet').Wallet}} props */
+/** @param {{wallet: import('../../utils/wallet').Wallet}} props */
 export function WalletCard({ wallet }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -71,18 +69,7 @@ function WalletTotals({ wallet, isOnHero = false }) {
         ]}
       />
       {wallet.depositedMinor > 0 && (
-        <Row gap="lg" isWrapping>
-          <IconCaption
-            icon={DEPOSIT_KIND_ICONS.zakat}
-            color={color}
-            text={t('wallet.zakatTotal', { amount: formatAmount(wallet.zakatMinor) })}
-          />
-          <IconCaption
-            icon={DEPOSIT_KIND_ICONS.sadaqah}
-            color={color}
-            text={t('wallet.sadaqahTotal', { amount: formatAmount(wallet.sadaqahMinor) })}
-          />
-        </Row>
+        <DepositKindTotals totals={wallet} currency={wallet.currency} color={color} />
       )}
     </>
   );

@@ -40,7 +40,7 @@ export function BrandHero({ icon, cornerIcons }) {
           {t('common.appName')}
         </Text>
         <Touchable
-          accessibilityRole="button"
+          role="button"
           onPress={() => navigation.navigate('Language')}
           style={styles.languageButton}
         >

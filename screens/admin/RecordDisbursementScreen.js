@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { UnreceivedNotice } from '../../components/admin/programs/UnreceivedNotice';
 import { useAdminForm, useDisabledReason } from '../../components/admin/useAdminOps';
-import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { showSuccessToast } from '../../components/common/Toast';
 import { AmountCard } from '../../components/form/AmountCard';
 import { formatParsedAmount, parseAmountInput } from '../../components/form/amountInput';
 import { DateField } from '../../components/form/DateField';
+import { MaximumAmountButton } from '../../components/form/MaximumAmountButton';
 import { TextField } from '../../components/form/TextField';
 import { FormScreen } from '../../components/screen/FormScreen';
 import fieldLimits from '../../constants/fieldLimits.json';
-import { formatAmountInput, formatMoney, joinCaption } from '../../locales/format';
+import { joinCaption } from '../../locales/format';
 import { getTodayString } from '../../utils/dates';
 
 /**
@@ -28,13 +28,6 @@ export function RecordDisbursementScreen({ navigation, route }) {
   const amountText = useWatch({ control: form.control, name: 'amount' });
   const amount = formatParsedAmount(amountText, currency);
   const disabledReason = useDisabledReason(program.contractorUserId);
-
-  function fillMaximumAmount() {
-    form.setValue('amount', formatAmountInput(undisbursedMinor, currency), {
-      shouldDirty: true,
-      shouldValidate: true,
-    });
-  }
 
   async function saveDisbursement({ date, note }) {
     await form.sendOp('disbursement.create', {
@@ -71,13 +64,7 @@ export function RecordDisbursementScreen({ navigation, route }) {
             currency={currency}
             maximumMinor={undisbursedMinor}
           />
-          <Button
-            label={t('wallet.allocation.useLargest', {
-              amount: formatMoney(undisbursedMinor, currency),
-            })}
-            variant="tinted"
-            onPress={fillMaximumAmount}
-          />
+          <MaximumAmountButton name="amount" amountMinor={undisbursedMinor} currency={currency} />
           <DateField name="date" label={t('form.date')} maximumDate={getTodayString()} />
           <TextField
             name="note"

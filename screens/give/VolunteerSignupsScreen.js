@@ -1,4 +1,3 @@
-import { formatIncompletePhoneNumber } from 'libphonenumber-js/max';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -14,7 +13,7 @@ import { ListScreen } from '../../components/screen/ListScreen';
 import { OutboxNotice } from '../../components/sync/OutboxNotice';
 import { SyncBadge } from '../../components/sync/SyncBadge';
 import { VOLUNTEER_KIND_ICONS } from '../../constants/giving';
-import { formatShortDate } from '../../locales/format';
+import { formatShortDate, formatPhoneNumber } from '../../locales/format';
 import { isolateText } from '../../locales/i18n';
 import { selectVolunteerSignups } from '../../store/selectors/giving';
 
@@ -67,10 +66,7 @@ function SignupCard({ signup }) {
       />
       <Column gap="xs">
         <IconCaption icon="time-outline" text={isolateText(signup.availability)} />
-        <IconCaption
-          icon="call-outline"
-          text={isolateText(formatIncompletePhoneNumber(signup.phoneE164))}
-        />
+        <IconCaption icon="call-outline" text={formatPhoneNumber(signup.phoneE164)} />
       </Column>
       {signup.skills.length > 0 && <BadgeList labels={signup.skills} />}
     </Card>

@@ -39,7 +39,7 @@ export function HomeScreen({ navigation }) {
       title={t('common.greeting', { name: displayName })}
       headerAction={
         <Touchable
-          accessibilityRole="button"
+          role="button"
           aria-label={t('settings.profile')}
           onPress={() => navigation.navigate('Profile')}
         >

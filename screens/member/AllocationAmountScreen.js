@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { DetailRow } from '../../components/common/DetailRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { showSuccessToast } from '../../components/common/Toast';
 import { AmountCard } from '../../components/form/AmountCard';
 import { parseAmountInput } from '../../components/form/amountInput';
+import { MaximumAmountButton } from '../../components/form/MaximumAmountButton';
 import { AllocationConfirmSheet } from '../../components/member/AllocationConfirmSheet';
 import { ProgramFunding, ProgramSummary } from '../../components/programs/ProgramSummary';
 import { FormScreen } from '../../components/screen/FormScreen';
@@ -44,13 +44,6 @@ export function AllocationAmountScreen({ navigation, route }) {
     return errorCode && formatErrorCode(errorCode);
   }
 
-  function fillLargestAmount() {
-    form.setValue('amount', formatAmountInput(largestMinor, currency), {
-      shouldDirty: true,
-      shouldValidate: true,
-    });
-  }
-
   function openConfirmation({ amount }) {
     setConfirmation({ program, availableMinor, amountMinor: parseAmountInput(amount, currency) });
   }
@@ -80,11 +73,7 @@ export function AllocationAmountScreen({ navigation, route }) {
         validate={validateAmount}
       />
       {largestMinor > 0 && (
-        <Button
-          label={t('wallet.allocation.useLargest', { amount: formatMoney(largestMinor, currency) })}
-          variant="tinted"
-          onPress={fillLargestAmount}
-        />
+        <MaximumAmountButton name="amount" amountMinor={largestMinor} currency={currency} />
       )}
       <RowGroup>
         <DetailRow

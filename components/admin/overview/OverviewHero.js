@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { DEPOSIT_KIND_ICONS } from '../../../constants/deposits';
 import { formatMoney } from '../../../locales/format';
 import { Hero } from '../../common/Hero';
 import { HeroAmount } from '../../common/HeroAmount';
-import { IconCaption } from '../../common/IconCaption';
-import { Row } from '../../common/Layout';
 import { StatStrip } from '../../common/StatStrip';
+import { DepositKindTotals } from '../../member/DepositKindTotals';
 
 /** @typedef {{overview: import('../../../api/schema').components['schemas']['Overview']}} OverviewProps */
 
@@ -23,18 +21,7 @@ export function OverviewHero({ overview }) {
         label={t('accounting.overview.receivedTotal')}
         amount={formatAmount(sumKinds(received))}
       />
-      <Row gap="lg" isWrapping>
-        <IconCaption
-          icon={DEPOSIT_KIND_ICONS.zakat}
-          color="onHeroMuted"
-          text={t('wallet.zakatTotal', { amount: formatAmount(received.zakatMinor) })}
-        />
-        <IconCaption
-          icon={DEPOSIT_KIND_ICONS.sadaqah}
-          color="onHeroMuted"
-          text={t('wallet.sadaqahTotal', { amount: formatAmount(received.sadaqahMinor) })}
-        />
-      </Row>
+      <DepositKindTotals totals={received} currency={currency} color="onHeroMuted" />
       <StatStrip
         isOnHero
         stats={[
